@@ -1,0 +1,3 @@
+export const TRAVEL_MODES = ['walk', 'drive'] as const;
+
+export type TravelMode = (typeof TRAVEL_MODES)[number];
