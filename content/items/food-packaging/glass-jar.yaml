@@ -1,0 +1,18 @@
+name:
+  it: Vasetto di vetro
+  en: Glass jar
+synonyms:
+  it: [barattolo di vetro, vasetto della marmellata, vasetto del sugo]
+  en: [jam jar, sauce jar]
+keywords:
+  it: [vasetto della Nutella, vasetto del miele, Bormioli]
+  en: [mason jar, honey jar, pickle jar]
+frequency: 3
+cases:
+  - streamId: glass
+    steps:
+      - it: Svuota e svita il coperchio.
+        en: Empty it and unscrew the lid.
+    basis:
+      source: glass-campaign-2023
+parts: [metal-lid]

@@ -1,0 +1,2 @@
+version: '1'
+publishedAt: '2027-01-08'
