@@ -1,0 +1,18 @@
+name:
+  it: Tostapane
+  en: Toaster
+synonyms:
+  it: [tostiera]
+  en: [pop-up toaster]
+keywords:
+  it: [scaldabrioche]
+  en: []
+frequency: 1
+cases:
+  - streamId: electricals
+    steps:
+      - it: Scuoti via le briciole.
+        en: Shake out the crumbs.
+      - small-device-take-back
+    basis:
+      source: weekend-february-2026
