@@ -1,0 +1,16 @@
+name:
+  it: Mouse
+  en: Computer mouse
+synonyms:
+  it: [mouse senza fili]
+  en: [mouse, wireless mouse]
+keywords:
+  it: [trackpad, trackball, pennino digitale, puntatore laser]
+  en: [trackpad, trackball, stylus, laser pointer, computer mice]
+frequency: 1
+cases:
+  - streamId: electricals
+    steps: [remove-batteries, small-device-take-back]
+    basis:
+      principle: electrical
+parts: [batteries]

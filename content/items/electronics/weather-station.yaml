@@ -1,0 +1,13 @@
+name:
+  it: Stazione meteo
+  en: Weather station
+synonyms:
+  it: [termometro da ambiente digitale, igrometro]
+  en: [digital room thermometer, hygrometer]
+frequency: 1
+cases:
+  - streamId: electricals
+    steps: [remove-batteries, small-device-take-back]
+    basis:
+      principle: electrical
+parts: [batteries]
