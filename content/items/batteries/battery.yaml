@@ -2,11 +2,11 @@ name:
   it: Pila
   en: Battery
 synonyms:
-  it: [batteria, pila stilo, ministilo, pila alcalina]
+  it: [batteria, pila stilo, ministilo]
   en: [AA battery, AAA battery, alkaline battery]
 keywords:
-  it: [pile scariche, Duracell, mezza torcia]
-  en: [dead batteries, Duracell]
+  it: [pila alcalina, pile scariche, Duracell, Energizer, mezza torcia, stilo, pila AA, pila AAA, pila zinco-carbone, pile del telecomando, batterie esauste]
+  en: [dead batteries, Duracell, Energizer, household battery, single-use battery, dry cell, C battery, D battery, zinc-carbon battery]
 frequency: 3
 cases:
   - streamId: batteries
