@@ -4,9 +4,16 @@ name:
 synonyms:
   it: [sofà, divano letto, divanetto]
   en: [couch, settee, sofa bed]
+keywords:
+  it: [divano angolare, chaise longue, canapè, dormeuse]
+  en: [loveseat, sectional, chesterfield, chaise longue, hide-a-bed]
 frequency: 1
 cases:
-  - streamId: bulky
+  - when:
+      it: Senza motore
+      en: With no motor
+    qualifiers: [manual]
+    streamId: bulky
     steps:
       - it: Prenota il ritiro o portalo al centro.
         en: Book a pickup or take it to a centre.
@@ -15,3 +22,15 @@ cases:
     homePickup: true
     basis:
       source: riciclacasa-2021
+  - when:
+      it: Con motore elettrico
+      en: With an electric motor
+    qualifiers: [electric]
+    keywords:
+      it: [divano motorizzato]
+      en: [power reclining sofa]
+    streamId: electricals
+    steps: [unplug-wind-cable]
+    homePickup: true
+    basis:
+      principle: electrical

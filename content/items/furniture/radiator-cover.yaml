@@ -1,0 +1,13 @@
+name:
+  it: Copritermosifone
+  en: Radiator cover
+synonyms:
+  it: [copricalorifero]
+  en: [radiator cabinet]
+frequency: 1
+cases:
+  - streamId: bulky
+    steps: [remove-nails-screws]
+    homePickup: true
+    basis:
+      source: centres-accept-2022

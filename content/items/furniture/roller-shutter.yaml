@@ -1,0 +1,23 @@
+name:
+  it: Tapparella
+  en: Roller shutter
+synonyms:
+  it: [serranda, avvolgibile]
+  en: [rolling shutter]
+keywords:
+  it: [saracinesca, cassonetto della tapparella, basculante]
+  en: [garage door]
+frequency: 1
+cases:
+  - streamId: bulky
+    steps: [roll-up-tie]
+    homePickup: true
+    basis:
+      principle: bulky-object
+parts:
+  - name:
+      it: Motore, se presente
+      en: Motor, if any
+    streamId: electricals
+    basis:
+      principle: electrical
