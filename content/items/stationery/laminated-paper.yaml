@@ -1,0 +1,15 @@
+name:
+  it: Carta plastificata
+  en: Laminated paper
+synonyms:
+  it: [foglio plastificato]
+  en: [plastic-coated paper]
+keywords:
+  it: [documento plastificato, menù plastificato]
+  en: [laminated sheet, laminating pouch]
+frequency: 2
+cases:
+  - streamId: residual
+    steps: [not-paper]
+    basis:
+      source: christmas-tips-2012

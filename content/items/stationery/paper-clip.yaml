@@ -1,0 +1,15 @@
+name:
+  it: Graffetta
+  en: Paper clip
+synonyms:
+  it: [fermaglio per fogli]
+  en: [paperclip]
+keywords:
+  it: [punti metallici, attache, punti della spillatrice, fermacampione, molletta fermacarte]
+  en: [staples, binder clip, bulldog clip, paper fastener]
+frequency: 2
+cases:
+  - streamId: residual
+    steps: [metal-not-packaging]
+    basis:
+      principle: no-separate-collection
