@@ -4,6 +4,9 @@ name:
 synonyms:
   it: [moneta]
   en: [coin]
+keywords:
+  it: [gettone, vecchie lire]
+  en: [token]
 frequency: 1
 cases:
   - when:
