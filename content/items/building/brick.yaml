@@ -1,0 +1,15 @@
+name:
+  it: Mattone
+  en: Brick
+synonyms:
+  it: [laterizi, forati]
+  en: [breeze block]
+keywords:
+  it: [foratini, blocchetti di tufo, tavelle, mattoni refrattari, vetrocemento]
+  en: [cinder block, concrete block, firebrick, glass block]
+frequency: 1
+cases:
+  - streamId: rubble
+    steps: [sturdy-sacks]
+    basis:
+      source: centres-accept-2022

@@ -1,0 +1,16 @@
+name:
+  it: Carta da parati
+  en: Wallpaper
+synonyms:
+  it: [parati]
+  en: [wall covering]
+keywords:
+  it: [adesivi murali, fotomurale]
+  en: [wall decal, lining paper]
+frequency: 1
+cases:
+  - streamId: residual
+    steps: [roll-and-tie, ask-about-quantity]
+    basis:
+      principle: unrecyclable-paper
+warnings: [not-paper]

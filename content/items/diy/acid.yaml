@@ -1,0 +1,28 @@
+name:
+  it: Acido
+  en: Acid
+synonyms:
+  it: [acido solforico]
+  en: [sulphuric acid]
+keywords:
+  it: [acido nitrico, acido tamponato, vetriolo, acido ossalico]
+  en: [sulfuric acid, nitric acid, brick acid, etching solution]
+frequency: 1
+cases:
+  - when:
+      it: Con prodotto rimasto
+      en: With product left
+    qualifiers: [full]
+    streamId: hazardous
+    steps: [keep-closed, never-mix, carry-upright]
+    basis:
+      principle: paint-solvents
+  - when:
+      it: Contenitore vuoto
+      en: Empty container
+    qualifiers: [empty]
+    streamId: plastic-metal
+    steps: [only-empty-dry, hazard-symbol-doubt]
+    basis:
+      principle: plastic-packaging
+warnings: [corrosive-product, never-drain]

@@ -1,0 +1,31 @@
+name:
+  it: Prodotto chimico
+  en: Chemical
+synonyms:
+  it: [sostanze chimiche, reagenti]
+  en: [chemical product, reagents]
+keywords:
+  it: [prodotti tossici, prodotti infiammabili, prodotti corrosivi, contenitori T e F]
+  en: [toxic product, flammable liquid, corrosives]
+frequency: 1
+cases:
+  - when:
+      it: Domestico, con etichetta
+      en: Household, with a label
+    streamId: hazardous
+    steps: [keep-closed, keep-label, never-mix]
+    basis:
+      principle: paint-solvents
+  - when:
+      it: Sconosciuto o da laboratorio
+      en: Unknown or from a laboratory
+    keywords:
+      it: [liquido sconosciuto, formaldeide]
+      en: [unknown liquid, lab chemicals, formaldehyde]
+    streamId: ask-ama
+    steps:
+      - it: Non aprire, annusare né travasare.
+        en: Do not open, smell or decant it.
+    basis:
+      principle: no-known-route
+warnings: [never-drain]

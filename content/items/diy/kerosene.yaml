@@ -1,0 +1,28 @@
+name:
+  it: Cherosene
+  en: Kerosene
+synonyms:
+  it: [petrolio da lampada, combustibile liquido per stufe]
+  en: [heater fuel]
+keywords:
+  it: [kerosene, petrolio]
+  en: [paraffin oil, heating oil, camping fuel]
+frequency: 1
+cases:
+  - when:
+      it: Con prodotto rimasto
+      en: With product left
+    qualifiers: [full]
+    streamId: hazardous
+    steps: [keep-closed, carry-upright]
+    basis:
+      principle: paint-solvents
+  - when:
+      it: Contenitore vuoto
+      en: Empty container
+    qualifiers: [empty]
+    streamId: plastic-metal
+    steps: [only-empty-dry, hazard-symbol-doubt]
+    basis:
+      principle: plastic-packaging
+warnings: [flammable-product, never-drain]

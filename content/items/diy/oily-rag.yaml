@@ -1,0 +1,18 @@
+name:
+  it: Straccio sporco di olio motore
+  en: Oily workshop rag
+synonyms:
+  it: [stoppa unta, assorbente per olio]
+  en: [oily rag, oil absorbent]
+keywords:
+  it: [carta sporca di solvente]
+  en: [shop towel]
+frequency: 1
+cases:
+  - streamId: hazardous
+    steps:
+      - it: Chiudi in un barattolo di metallo.
+        en: Seal it in a metal tin.
+    basis:
+      principle: paint-solvents
+warnings: [flammable-product]

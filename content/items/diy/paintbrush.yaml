@@ -1,0 +1,31 @@
+name:
+  it: Pennello
+  en: Paintbrush
+synonyms:
+  it: [pennellessa, pennello da imbianchino]
+  en: [decorating brush]
+keywords:
+  it: [plafoncino, pennello da pittura]
+  en: [paint brush, artist brush, foam brush]
+frequency: 1
+cases:
+  - when:
+      it: Pulito o secco
+      en: Clean or dried
+    qualifiers: [clean]
+    streamId: residual
+    steps:
+      - it: Lascia asciugare le setole.
+        en: Let the bristles dry.
+    basis:
+      principle: no-separate-collection
+  - when:
+      it: Intriso di vernice o solvente
+      en: Wet with paint or solvent
+    qualifiers: [dirty]
+    streamId: hazardous
+    steps:
+      - it: Chiudilo in un barattolo.
+        en: Seal it in a tin.
+    basis:
+      principle: paint-solvents

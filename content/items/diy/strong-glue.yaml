@@ -1,0 +1,27 @@
+name:
+  it: Colla forte
+  en: Strong glue
+synonyms:
+  it: [mastice, colla a contatto, supercolla]
+  en: [superglue, contact adhesive]
+keywords:
+  it: [Attak, Bostik, Millechiodi, collante, cianoacrilato, colla per legno, colla da parati]
+  en: [adhesive, contact cement, Krazy Glue, wood glue, construction adhesive, wallpaper paste, rubber cement]
+frequency: 1
+cases:
+  - when:
+      it: Con prodotto rimasto
+      en: With product left
+    qualifiers: [full]
+    streamId: hazardous
+    steps: [keep-closed]
+    basis:
+      principle: paint-solvents
+  - when:
+      it: Contenitore vuoto
+      en: Empty container
+    qualifiers: [empty]
+    streamId: plastic-metal
+    steps: [only-empty-dry, hazard-symbol-doubt]
+    basis:
+      principle: plastic-packaging
