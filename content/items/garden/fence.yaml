@@ -1,0 +1,19 @@
+name:
+  it: Recinzione
+  en: Fence
+synonyms:
+  it: [staccionata, rete metallica, steccato]
+  en: [fencing, wire mesh]
+keywords:
+  it: [paletti, graticcio, grigliato, cannicciato, arelle]
+  en: [chicken wire, chain link, fence post, trellis, lattice, tomato cage]
+frequency: 1
+cases:
+  - streamId: bulky
+    steps:
+      - tie-in-bundles
+      - it: Togli il cemento dai pali.
+        en: Knock the concrete off the posts.
+    homePickup: true
+    basis:
+      principle: wood-metal-object

@@ -1,0 +1,19 @@
+name:
+  it: Erba tagliata
+  en: Grass cuttings
+synonyms:
+  it: [sfalci, erba, rifiuti verdi]
+  en: [grass clippings, garden waste, yard waste]
+keywords:
+  it: [sfalcio del prato, scarti di giardino, verde, zolle]
+  en: [grass, lawn mowings, yard trimmings, green waste, sod, turf]
+frequency: 2
+cases:
+  - streamId: garden
+    steps:
+      - it: Togli sassi, plastica e legacci.
+        en: Pick out stones, plastic and ties.
+      - it: "Falla appassire: pesa e ingombra meno."
+        en: "Let it wilt: it gets lighter and smaller."
+    basis:
+      source: weekend-march-2026

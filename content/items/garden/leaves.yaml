@@ -1,0 +1,31 @@
+name:
+  it: Foglie
+  en: Leaves
+synonyms:
+  it: [foglie secche, fogliame]
+  en: [leaf, fallen leaves]
+keywords:
+  it: [aghi di pino]
+  en: [pine needles, foliage]
+frequency: 2
+cases:
+  - when:
+      it: Piccole quantità
+      en: Small amounts
+    qualifiers: [small]
+    streamId: organic
+    steps:
+      - it: Togli sassi, plastica e legacci.
+        en: Pick out stones, plastic and ties.
+    basis:
+      source: ama-organic
+  - when:
+      it: A sacchi, dal giardino
+      en: Sackfuls from a garden
+    qualifiers: [large]
+    streamId: garden
+    steps:
+      - it: Togli sassi, plastica e legacci.
+        en: Pick out stones, plastic and ties.
+    basis:
+      principle: garden-waste

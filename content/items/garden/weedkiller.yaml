@@ -1,0 +1,28 @@
+name:
+  it: Diserbante
+  en: Weedkiller
+synonyms:
+  it: [erbicida]
+  en: [herbicide]
+keywords:
+  it: [glifosato, Roundup, disseccante]
+  en: [glyphosate, Roundup, moss killer]
+frequency: 1
+cases:
+  - when:
+      it: Con prodotto rimasto
+      en: With product left
+    qualifiers: [full]
+    streamId: hazardous
+    steps: [keep-closed, keep-label, never-mix]
+    basis:
+      principle: paint-solvents
+  - when:
+      it: Contenitore vuoto
+      en: Empty container
+    qualifiers: [empty]
+    streamId: plastic-metal
+    steps: [only-empty-dry, hazard-symbol-doubt]
+    basis:
+      principle: plastic-packaging
+warnings: [poisonous-product, never-drain]

@@ -1,0 +1,39 @@
+name:
+  it: Cassetta della lettiera
+  en: Litter tray
+synonyms:
+  it: [toilette per gatti]
+  en: [litter box]
+frequency: 1
+cases:
+  - when:
+      it: Non sta in un sacchetto
+      en: Too big for a bag
+    qualifiers: [large]
+    streamId: bulky
+    steps: [empty-rinse]
+    basis:
+      principle: hard-plastic-object
+  - when:
+      it: Sta in un sacchetto
+      en: Fits in a bin bag
+    qualifiers: [small]
+    keywords:
+      it: [paletta per lettiera]
+      en: [litter scoop]
+    streamId: residual
+    steps: [empty-rinse]
+    basis:
+      principle: plastic-object
+  - when:
+      it: A corrente o a batteria
+      en: Mains or battery powered
+    qualifiers: [electric]
+    keywords:
+      it: [lettiera autopulente]
+      en: [self-cleaning litter box]
+    streamId: electricals
+    steps: [empty]
+    basis:
+      principle: electrical
+warnings: [not-packaging]

@@ -1,0 +1,28 @@
+name:
+  it: Antigelo
+  en: Antifreeze
+synonyms:
+  it: [liquido refrigerante, liquido del radiatore]
+  en: [coolant, radiator fluid]
+keywords:
+  it: [Paraflu, glicole]
+  en: [glycol]
+frequency: 1
+cases:
+  - when:
+      it: Con prodotto rimasto
+      en: With product left
+    qualifiers: [full]
+    streamId: hazardous
+    steps: [keep-closed, never-mix]
+    basis:
+      principle: paint-solvents
+  - when:
+      it: Contenitore vuoto
+      en: Empty container
+    qualifiers: [empty]
+    streamId: plastic-metal
+    steps: [only-empty-dry, hazard-symbol-doubt]
+    basis:
+      principle: plastic-packaging
+warnings: [poisonous-product, never-drain]

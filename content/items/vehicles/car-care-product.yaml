@@ -1,0 +1,37 @@
+name:
+  it: Prodotti per l'auto
+  en: Car care product
+synonyms:
+  it: [cera per auto, additivo per carburante]
+  en: [car wax, fuel additive]
+keywords:
+  it: [AdBlue, pasta abrasiva, shampoo per auto]
+  en: [AdBlue, car polish, engine degreaser, wheel cleaner]
+frequency: 1
+cases:
+  - when:
+      it: Con prodotto rimasto
+      en: With product left
+    qualifiers: [full]
+    streamId: hazardous
+    steps: [keep-closed, never-mix]
+    basis:
+      principle: paint-solvents
+  - when:
+      it: Contenitore vuoto
+      en: Empty container
+    qualifiers: [empty]
+    streamId: plastic-metal
+    steps: [only-empty-dry, hazard-symbol-doubt]
+    basis:
+      principle: plastic-packaging
+  - when:
+      it: Bomboletta non vuota
+      en: Aerosol with product left
+    keywords:
+      it: [lucida cruscotto, gonfia e ripara]
+      en: [brake cleaner, carburetor cleaner]
+    streamId: hazardous
+    steps: [refit-cap, never-pierce]
+    basis:
+      principle: pressurised-gas

@@ -1,0 +1,16 @@
+name:
+  it: Triangolo d'emergenza
+  en: Warning triangle
+synonyms:
+  it: [triangolo auto]
+  en: [hazard triangle]
+keywords:
+  it: [disco orario, raschiaghiaccio, catarifrangente]
+  en: [parking disc, ice scraper, reflector]
+frequency: 1
+cases:
+  - streamId: residual
+    steps: [fold-up-and-tie]
+    basis:
+      principle: plastic-object
+warnings: [not-packaging]
