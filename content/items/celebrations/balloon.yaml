@@ -1,0 +1,30 @@
+name:
+  it: Palloncino
+  en: Balloon
+synonyms:
+  it: [palloncino di lattice, palloncino metallizzato]
+  en: [latex balloon, foil balloon]
+keywords:
+  it: [gavettoni, palloncino a elio]
+  en: [Mylar balloon, water balloon, helium balloon]
+frequency: 2
+cases:
+  - when:
+      it: Senza parti elettriche
+      en: No electrical parts
+    streamId: residual
+    steps: [deflate]
+    basis:
+      principle: no-separate-collection
+  - when:
+      it: A corrente o a batteria
+      en: Mains or battery powered
+    qualifiers: [electric]
+    keywords:
+      it: [palloncino LED]
+      en: [LED balloon]
+    streamId: electricals
+    steps: [remove-batteries, small-device-take-back]
+    basis:
+      principle: electrical
+warnings: [not-packaging]

@@ -1,0 +1,29 @@
+name:
+  it: Decorazione per torta
+  en: Cake topper
+synonyms:
+  it: [portacandeline, sposini della torta]
+  en: [cake decoration]
+keywords:
+  it: [ombrellino da cocktail]
+  en: [cocktail umbrella]
+frequency: 2
+cases:
+  - when:
+      it: Senza parti elettriche
+      en: No electrical parts
+    streamId: residual
+    steps: [remove-food]
+    basis:
+      principle: plastic-object
+  - when:
+      it: A corrente o a batteria
+      en: Mains or battery powered
+    qualifiers: [electric]
+    keywords:
+      it: [candelina musicale]
+      en: [musical candle]
+    streamId: electricals
+    steps: [remove-batteries, small-device-take-back]
+    basis:
+      principle: electrical

@@ -1,0 +1,16 @@
+name:
+  it: Piccolo chimico
+  en: Chemistry set
+synonyms:
+  it: [reagenti chimici, kit per esperimenti]
+  en: [chemical reagents, science kit]
+keywords:
+  it: [kit per cristalli]
+  en: [crystal growing kit]
+frequency: 1
+cases:
+  - streamId: hazardous
+    steps: [keep-closed, keep-label, never-mix]
+    basis:
+      principle: paint-solvents
+warnings: [never-drain]

@@ -1,0 +1,15 @@
+name:
+  it: Mazza da baseball
+  en: Baseball bat
+synonyms:
+  it: [mazza da golf, bastone da hockey]
+  en: [golf club, hockey stick]
+keywords:
+  it: [stecca da biliardo, attrezzatura sportiva, sacca da golf, arco da tiro]
+  en: [cricket bat, pool cue, sports equipment, golf bag, archery bow]
+frequency: 1
+cases:
+  - streamId: bulky
+    steps: [donate]
+    basis:
+      principle: bulky-object

@@ -1,0 +1,16 @@
+name:
+  it: Tapis roulant
+  en: Treadmill
+synonyms:
+  it: [tappeto da corsa]
+  en: [running machine]
+keywords:
+  it: [pedana vibrante]
+  en: [walking pad]
+frequency: 1
+cases:
+  - streamId: electricals
+    steps: [fold-up-and-tie, appliance-take-back]
+    homePickup: true
+    basis:
+      principle: electrical

@@ -1,0 +1,15 @@
+name:
+  it: Muta da sub
+  en: Wetsuit
+synonyms:
+  it: [muta]
+  en: [drysuit]
+keywords:
+  it: [calzari da sub]
+  en: [waders]
+frequency: 1
+cases:
+  - streamId: residual
+    steps: [donate, fold-up-and-tie]
+    basis:
+      principle: no-separate-collection

@@ -1,0 +1,16 @@
+name:
+  it: Hula hoop
+  en: Hula hoop
+synonyms:
+  it: [cerchio da ginnastica]
+  en: [gymnastics hoop]
+keywords:
+  it: [birilli, clavette]
+  en: [skittles, juggling clubs]
+frequency: 1
+cases:
+  - streamId: residual
+    steps: [take-apart, check-no-battery]
+    basis:
+      principle: plastic-object
+warnings: [not-packaging]

@@ -1,0 +1,29 @@
+name:
+  it: Pistola giocattolo
+  en: Toy gun
+synonyms:
+  it: [pistola ad acqua, spada giocattolo]
+  en: [water pistol, toy sword]
+keywords:
+  it: [Nerf, fucile giocattolo]
+  en: [Nerf, squirt gun]
+frequency: 1
+cases:
+  - when:
+      it: Senza parti elettriche
+      en: No electrical parts
+    streamId: residual
+    steps: [check-no-battery, donate]
+    basis:
+      source: sorting-guide-2019
+  - when:
+      it: A corrente o a batteria
+      en: Mains or battery powered
+    qualifiers: [electric]
+    keywords:
+      it: [spada laser]
+      en: [lightsaber]
+    streamId: electricals
+    steps: [remove-batteries]
+    basis:
+      principle: electrical
