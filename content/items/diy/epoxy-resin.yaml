@@ -2,11 +2,11 @@ name:
   it: Resina epossidica
   en: Epoxy resin
 synonyms:
-  it: [colla bicomponente]
-  en: [epoxy]
+  it: [colla bicomponente, resina]
+  en: [epoxy, resin]
 keywords:
   it: [catalizzatore per resina, indurente, ancorante chimico]
-  en: [hardener, fibreglass resin, body filler, Bondo]
+  en: [hardener, body filler, Bondo]
 frequency: 1
 cases:
   - when:

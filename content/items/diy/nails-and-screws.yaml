@@ -5,7 +5,7 @@ synonyms:
   it: [chiodi, viti, bulloni]
   en: [screws, nuts and bolts, metal nails]
 keywords:
-  it: [dadi e rondelle, rivetti, minuteria, ferramenta, molla]
+  it: [dadi e rondelle, rivetti, minuteria, ferramenta, molla, gancetti]
   en: [bolts, rivets, metal washers, fasteners, hardware, screw hooks, metal spring]
 frequency: 2
 cases:

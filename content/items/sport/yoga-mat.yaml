@@ -2,7 +2,7 @@ name:
   it: Tappetino da yoga
   en: Yoga mat
 synonyms:
-  it: [tappetino da palestra]
+  it: [tappetino da palestra, stuoino]
   en: [exercise mat, camping mat]
 keywords:
   it: [mattoncino yoga, rullo per pilates]
