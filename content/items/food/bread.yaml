@@ -1,0 +1,15 @@
+name:
+  it: Pane
+  en: Bread
+synonyms:
+  it: [pane raffermo, pane secco]
+  en: [stale bread, bread crusts]
+keywords:
+  it: [pane ammuffito, briciole, mollica, pangrattato, panino, tramezzino, rosetta, pancarrè, piadina]
+  en: [mouldy bread, crumbs, breadcrumbs, sandwich, toast, bagel, bun, tortilla]
+frequency: 3
+cases:
+  - streamId: organic
+    steps: [remove-packaging]
+    basis:
+      source: ama-organic

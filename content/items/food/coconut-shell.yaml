@@ -1,0 +1,17 @@
+name:
+  it: Guscio di cocco
+  en: Coconut shell
+synonyms:
+  it: [noce di cocco]
+  en: [coconut]
+keywords:
+  it: []
+  en: [coconut husk]
+frequency: 1
+cases:
+  - streamId: organic
+    steps:
+      - it: Rompilo in pezzi piccoli.
+        en: Break it into small pieces.
+    basis:
+      principle: kitchen-scraps

@@ -1,0 +1,15 @@
+name:
+  it: Scarti di carne
+  en: Meat scraps
+synonyms:
+  it: [carne, carne cruda]
+  en: [meat, raw meat]
+keywords:
+  it: [pollo, pelle di pollo, frattaglie, cotenna, hamburger, polpette, bistecca, abbacchio, grasso della carne]
+  en: [chicken, poultry, turkey, beef, pork, lamb, offal, gristle, burger]
+frequency: 3
+cases:
+  - streamId: organic
+    steps: [drain, tie-bag-odour]
+    basis:
+      source: cic-2017
