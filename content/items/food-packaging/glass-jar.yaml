@@ -5,8 +5,8 @@ synonyms:
   it: [barattolo di vetro, vasetto della marmellata, vasetto del sugo]
   en: [jam jar, sauce jar]
 keywords:
-  it: [vasetto della Nutella, vasetto del miele, Bormioli]
-  en: [mason jar, honey jar, pickle jar]
+  it: [vasetto della Nutella, vasetto del miele, Bormioli, vasetto dei sottaceti, vasetto del pesto, barattolo per conserve]
+  en: [mason jar, honey jar, pickle jar, canning jar]
 frequency: 3
 cases:
   - streamId: glass

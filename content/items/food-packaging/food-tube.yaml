@@ -1,0 +1,18 @@
+name:
+  it: Tubetto per alimenti
+  en: Food tube
+synonyms:
+  it: [tubetto della maionese, tubetto del concentrato]
+  en: [tomato purée tube, mayonnaise tube]
+keywords:
+  it: [tubetto della pasta d'acciughe, tubetto di alluminio]
+  en: [tomato paste tube, aluminium tube]
+frequency: 2
+cases:
+  - streamId: plastic-metal
+    steps:
+      - it: Spremi fino in fondo.
+        en: Squeeze it right out.
+    basis:
+      principle: aluminium-packaging
+parts: [plastic-cap]

@@ -1,0 +1,18 @@
+name:
+  it: Capsula della bottiglia di vino
+  en: Wine bottle foil
+synonyms:
+  it: [copritappo, lamina dello spumante]
+  en: [wine capsule]
+keywords:
+  it: []
+  en: [neck foil]
+frequency: 2
+cases:
+  - streamId: plastic-metal
+    steps:
+      - detach-from-pack
+      - it: Anche quella di plastica va nello stesso contenitore.
+        en: A plastic one goes in the same bin.
+    basis:
+      principle: aluminium-packaging
