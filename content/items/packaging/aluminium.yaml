@@ -1,0 +1,38 @@
+name:
+  it: Alluminio
+  en: Aluminium
+synonyms:
+  it: [imballaggi in alluminio]
+  en: [aluminum, aluminium packaging]
+keywords:
+  it: [ALU 41]
+  en: [ALU 41]
+frequency: 3
+cases:
+  - when:
+      it: Imballaggio vuoto o foglio
+      en: Empty packaging or foil
+    qualifiers: [empty]
+    streamId: plastic-metal
+    steps: [empty]
+    basis:
+      principle: aluminium-packaging
+  - when:
+      it: Oggetto o rottame
+      en: Object or scrap
+    qualifiers: [large]
+    keywords:
+      it: [oggetti in alluminio]
+      en: [scrap aluminium]
+    streamId: bulky
+    steps: [remove-other-materials]
+    basis:
+      principle: wood-metal-object
+  - when:
+      it: Pezzetto tascabile
+      en: Pocket-size piece
+    qualifiers: [small]
+    streamId: residual
+    steps: [wrap-sharp]
+    basis:
+      principle: no-separate-collection

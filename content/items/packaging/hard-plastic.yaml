@@ -1,0 +1,28 @@
+name:
+  it: Plastica dura
+  en: Hard plastic
+synonyms:
+  it: [oggetti in plastica dura, plastica rigida]
+  en: [rigid plastic, plastic object]
+keywords:
+  it: [oggetto di plastica, Moplen, bachelite, ABS, oggetto di resina]
+  en: [Bakelite, ABS, resin object]
+frequency: 2
+cases:
+  - when:
+      it: Entra nel sacchetto
+      en: Fits in a bin bag
+    qualifiers: [small]
+    streamId: residual
+    steps: [remove-other-materials]
+    basis:
+      principle: plastic-object
+  - when:
+      it: Non entra nel sacchetto
+      en: Too big for a bag
+    qualifiers: [large]
+    streamId: bulky
+    steps: [remove-other-materials]
+    basis:
+      source: weekend-february-2026
+warnings: [not-packaging]

@@ -1,0 +1,15 @@
+name:
+  it: Pallet
+  en: Pallet
+synonyms:
+  it: [bancale, pedana di legno]
+  en: [wooden pallet, skid]
+frequency: 1
+cases:
+  - streamId: bulky
+    steps:
+      - it: Ribatti i chiodi che sporgono.
+        en: Hammer down any protruding nails.
+    homePickup: true
+    basis:
+      principle: wood-metal-object

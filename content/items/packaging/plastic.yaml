@@ -1,0 +1,35 @@
+name:
+  it: Plastica
+  en: Plastic
+synonyms:
+  it: [materie plastiche]
+  en: [mixed plastics]
+keywords:
+  it: [PET, HDPE, LDPE, PP, PVC, polietilene, polipropilene]
+  en: [PET, HDPE, LDPE, PP, PVC, polyethylene, polypropylene]
+frequency: 3
+cases:
+  - when:
+      it: Imballaggio vuoto
+      en: Empty packaging
+    qualifiers: [empty]
+    streamId: plastic-metal
+    steps: [empty]
+    basis:
+      principle: plastic-packaging
+  - when:
+      it: Piccolo oggetto
+      en: Small object
+    qualifiers: [small]
+    streamId: residual
+    steps: [remove-other-materials]
+    basis:
+      principle: plastic-object
+  - when:
+      it: Non entra nel sacchetto
+      en: Too big for a bag
+    qualifiers: [large]
+    streamId: bulky
+    steps: [remove-other-materials]
+    basis:
+      principle: hard-plastic-object

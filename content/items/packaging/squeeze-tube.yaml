@@ -1,0 +1,34 @@
+name:
+  it: Tubetto
+  en: Squeeze tube
+synonyms:
+  it: [tubetto di plastica]
+  en: [tube, plastic squeeze tube]
+frequency: 2
+cases:
+  - when:
+      it: Vuoto
+      en: Empty
+    qualifiers: [empty]
+    streamId: plastic-metal
+    steps:
+      - it: Spremi fino in fondo.
+        en: Squeeze it right out.
+      - it: Vale sia per la plastica sia per l’alluminio.
+        en: This applies to both plastic and aluminium.
+    basis:
+      principle: plastic-packaging
+  - when:
+      it: Con residui pericolosi
+      en: With hazardous product left
+    streamId: hazardous
+    steps: [keep-closed]
+    basis:
+      principle: paint-solvents
+  - when:
+      it: Con residui di farmaci
+      en: With medicine left
+    streamId: medicines
+    steps: [keep-closed]
+    basis:
+      principle: medicines
