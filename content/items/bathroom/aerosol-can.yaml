@@ -1,0 +1,35 @@
+name:
+  it: Bomboletta spray
+  en: Aerosol can
+synonyms:
+  it: [bomboletta, spray]
+  en: [spray can, aerosol]
+keywords:
+  it: [contenitore a pressione]
+  en: [pressurized can]
+frequency: 2
+cases:
+  - when:
+      it: Bomboletta del tutto vuota
+      en: Completely empty aerosol
+    qualifiers: [empty]
+    keywords:
+      it: [bomboletta vuota]
+      en: [empty aerosol can]
+    streamId: plastic-metal
+    steps: [check-no-gas-left]
+    basis:
+      source: ama-packaging
+  - when:
+      it: Bomboletta non vuota
+      en: Aerosol that is not empty
+    qualifiers: [full]
+    keywords:
+      it: [bomboletta piena]
+      en: [full aerosol can]
+    streamId: hazardous
+    steps: [refit-cap]
+    basis:
+      principle: pressurised-gas
+parts: [plastic-cap]
+warnings: [never-pierce, hazard-symbol-doubt]

@@ -1,0 +1,35 @@
+name:
+  it: Sali da bagno
+  en: Bath salts
+synonyms:
+  it: [sali per pediluvio]
+  en: [Epsom salts]
+keywords:
+  it: [bomba da bagno, perle da bagno]
+  en: [bath bomb, bath beads]
+frequency: 1
+cases:
+  - when:
+      it: Prodotto avanzato
+      en: Leftover product
+    qualifiers: [full]
+    streamId: residual
+    steps: [remove-packaging]
+    basis:
+      principle: no-separate-collection
+  - when:
+      it: Contenitore di plastica vuoto
+      en: Empty plastic container
+    qualifiers: [empty, plastic]
+    streamId: plastic-metal
+    steps: [empty]
+    basis:
+      principle: plastic-packaging
+  - when:
+      it: Contenitore di vetro vuoto
+      en: Empty glass container
+    qualifiers: [empty, glass]
+    streamId: glass
+    steps: [remove-cap]
+    basis:
+      principle: glass-packaging

@@ -1,0 +1,16 @@
+name:
+  it: Pettine
+  en: Comb
+synonyms:
+  it: [pettinino]
+  en: [hair comb]
+keywords:
+  it: [pettine per pidocchi, pettinessa]
+  en: [nit comb, afro pick]
+frequency: 1
+cases:
+  - streamId: residual
+    steps: [no-need-to-dismantle]
+    basis:
+      principle: plastic-object
+warnings: [not-packaging]

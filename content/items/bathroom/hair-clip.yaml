@@ -1,0 +1,16 @@
+name:
+  it: Fermaglio per capelli
+  en: Hair clip
+synonyms:
+  it: [fermacapelli, molletta per capelli]
+  en: [barrette, hair slide]
+keywords:
+  it: [forcina, mollettone per capelli, cerchietto, bigodino, becco d'oca]
+  en: [hairpin, bobby pin, hair grip, headband, hair roller, curlers]
+frequency: 1
+cases:
+  - streamId: residual
+    steps: [no-need-to-dismantle]
+    basis:
+      principle: no-separate-collection
+warnings: [not-packaging]
