@@ -1,0 +1,61 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+import type { Logger } from 'pino';
+import type { Database } from '../database/database';
+import { findCurrentImport, loadMapData } from './map-data-repository';
+import { createSnapshot, type OpenRouter, type Snapshot } from './snapshot';
+
+/** Polling needs no session state, unlike LISTEN, so it survives poolers and reconnections. */
+const POLL_INTERVAL_MS = 1000;
+
+interface SnapshotStoreOptions {
+  database: Database;
+  logger: Logger;
+  openRouter: OpenRouter;
+}
+
+/**
+ * Loads the current import and then follows new ones. While PostgreSQL is unreachable, the last
+ * snapshot keeps serving.
+ */
+export async function openSnapshotStore({ database, logger, openRouter }: SnapshotStoreOptions) {
+  const abortController = new AbortController();
+  let snapshot = await loadSnapshot();
+
+  async function loadSnapshot(): Promise<Snapshot> {
+    const { mapImport, mapData } = await loadMapData(database);
+    return createSnapshot(mapImport, mapData, openRouter);
+  }
+
+  async function refreshSnapshot(): Promise<void> {
+    const currentImport = await findCurrentImport(database);
+    if (currentImport?.id === snapshot.mapImport?.id) return;
+    const previousSnapshot = snapshot;
+    snapshot = await loadSnapshot();
+    logger.info({ importId: snapshot.mapImport?.id }, 'Serving new map data');
+    await previousSnapshot.router.close();
+  }
+
+  async function pollImports(signal: AbortSignal): Promise<void> {
+    let isFailing = false;
+    while (await sleep(POLL_INTERVAL_MS, true, { signal }).catch(() => false)) {
+      try {
+        await refreshSnapshot();
+        if (isFailing) logger.warn('Map data refresh recovered');
+        isFailing = false;
+      } catch (err) {
+        if (!isFailing) logger.warn({ err }, 'Map data refresh failed; serving the loaded data');
+        isFailing = true;
+      }
+    }
+  }
+
+  const polling = pollImports(abortController.signal);
+  return {
+    getSnapshot: () => snapshot,
+    async close(): Promise<void> {
+      abortController.abort();
+      await polling;
+      await snapshot.router.close();
+    },
+  };
+}

@@ -1,0 +1,34 @@
+import { bundledGuide } from '@dove-va/content/src/bundled-guide';
+import { toFeatureCollection } from '../boundaries/feature-collection';
+import { createGeocoder } from '../geocode/geocoder';
+import { prepareJsonBody, type PreparedBody } from '../http/prepared-body';
+import { mergeCentres } from '../points/merge-centres';
+import { createPointFinder, type PointFinder } from '../points/point-finder';
+import type { Router } from '../routing/router';
+import type { MapData, MapImport, RoadGraphTile } from './map-data';
+
+/** Everything that requests read of one import. It is immutable and is replaced whole. */
+export interface Snapshot {
+  mapImport: MapImport | null;
+  pointFinder: PointFinder;
+  geocoder: ReturnType<typeof createGeocoder>;
+  boundaries: PreparedBody;
+  router: Router;
+}
+
+export type OpenRouter = (roadGraph: RoadGraphTile[]) => Promise<Router>;
+
+export async function createSnapshot(
+  mapImport: MapImport | null,
+  mapData: MapData,
+  openRouter: OpenRouter,
+): Promise<Snapshot> {
+  const { points, districtBoundaries, roadGraphTiles, ...gazetteer } = mapData;
+  return {
+    mapImport,
+    pointFinder: createPointFinder(mergeCentres(bundledGuide.centres, points)),
+    geocoder: createGeocoder(gazetteer),
+    boundaries: await prepareJsonBody(toFeatureCollection(districtBoundaries)),
+    router: await openRouter(roadGraphTiles),
+  };
+}
