@@ -1,0 +1,33 @@
+name:
+  it: Scolapiatti
+  en: Dish rack
+synonyms:
+  it: [scolastoviglie, scolaposate]
+  en: [dish drainer]
+frequency: 1
+cases:
+  - when:
+      it: Di metallo
+      en: Metal
+    qualifiers: [metal]
+    streamId: bulky
+    steps: [drain]
+    basis:
+      principle: wood-metal-object
+  - when:
+      it: Di plastica
+      en: Plastic
+    qualifiers: [plastic]
+    streamId: residual
+    steps: [drain]
+    basis:
+      principle: plastic-object
+  - when:
+      it: Di legno
+      en: Wood
+    qualifiers: [wood]
+    streamId: bulky
+    steps: [drain]
+    basis:
+      principle: wood-metal-object
+warnings: [not-packaging]

@@ -1,0 +1,16 @@
+name:
+  it: Pirofila in pirex
+  en: Pyrex dish
+synonyms:
+  it: [pirofila, pirex, teglia di vetro]
+  en: [Pyrex, glass baking dish]
+keywords:
+  it: [pyrex, vetro da forno, vetro borosilicato]
+  en: [ovenproof glass, heat-resistant glass, borosilicate]
+frequency: 1
+cases:
+  - streamId: residual
+    steps: [wrap-if-shattered]
+    basis:
+      source: coreve
+warnings: [not-glass]

@@ -1,0 +1,36 @@
+name:
+  it: Caraffa
+  en: Jug
+synonyms:
+  it: [brocca]
+  en: [pitcher, carafe]
+keywords:
+  it: [fojetta, quartino]
+  en: []
+frequency: 1
+cases:
+  - when:
+      it: Di vetro o ceramica
+      en: Glass or ceramic
+    qualifiers: [glass, crystal, ceramic]
+    streamId: residual
+    steps: [wrap-if-shattered]
+    basis:
+      principle: other-glass-ceramics
+  - when:
+      it: Di plastica
+      en: Plastic
+    qualifiers: [plastic]
+    streamId: residual
+    steps: [empty]
+    basis:
+      principle: plastic-object
+  - when:
+      it: Di metallo
+      en: Metal
+    qualifiers: [metal]
+    streamId: bulky
+    steps: [empty]
+    basis:
+      principle: wood-metal-object
+warnings: [not-glass]
