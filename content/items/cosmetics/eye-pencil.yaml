@@ -1,0 +1,15 @@
+name:
+  it: Matita per occhi
+  en: Eye pencil
+synonyms:
+  it: [matita per il trucco, kajal]
+  en: [make-up pencil, kohl]
+keywords:
+  it: [matita per labbra, matita per sopracciglia]
+  en: [lip liner, eyebrow pencil]
+frequency: 2
+cases:
+  - streamId: residual
+    steps: [no-need-to-dismantle]
+    basis:
+      principle: no-separate-collection

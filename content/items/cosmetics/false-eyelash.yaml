@@ -1,0 +1,14 @@
+name:
+  it: Ciglia finte
+  en: False eyelashes
+synonyms:
+  it: [extension ciglia]
+  en: [fake lashes, lash extensions]
+frequency: 1
+cases:
+  - streamId: residual
+    steps: [close-in-bag]
+    basis:
+      principle: no-separate-collection
+parts: [outer-plastic-pack]
+warnings: [never-flush]

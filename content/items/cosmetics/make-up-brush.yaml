@@ -1,0 +1,16 @@
+name:
+  it: Pennello da trucco
+  en: Make-up brush
+synonyms:
+  it: [pennello per cipria]
+  en: [cosmetic brush, makeup brush]
+keywords:
+  it: [applicatore per ombretto]
+  en: [eyeshadow applicator]
+frequency: 1
+cases:
+  - streamId: residual
+    steps: [no-need-to-dismantle]
+    basis:
+      principle: no-separate-collection
+warnings: [not-packaging]

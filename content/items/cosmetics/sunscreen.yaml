@@ -1,0 +1,37 @@
+name:
+  it: Crema solare
+  en: Sunscreen
+synonyms:
+  it: [tubetto di crema solare, protezione solare]
+  en: [sun cream, suntan lotion, sunblock]
+keywords:
+  it: [doposole, abbronzante, autoabbronzante]
+  en: [aftersun, fake tan]
+frequency: 2
+cases:
+  - when:
+      it: Contenitore vuoto
+      en: Empty container
+    qualifiers: [empty]
+    streamId: plastic-metal
+    steps: [empty]
+    basis:
+      source: corepla-2019
+  - when:
+      it: Con prodotto dentro
+      en: With product left
+    qualifiers: [full]
+    streamId: residual
+    steps: [keep-closed]
+    basis:
+      principle: no-separate-collection
+  - when:
+      it: Bomboletta non vuota
+      en: Aerosol that is not empty
+    keywords:
+      it: [solare spray non finito]
+      en: [leftover sunscreen aerosol]
+    streamId: hazardous
+    steps: [refit-cap]
+    basis:
+      principle: pressurised-gas
