@@ -1,0 +1,30 @@
+name:
+  it: Ammoniaca
+  en: Ammonia
+synonyms:
+  it: [ammoniaca profumata]
+  en: [household ammonia]
+frequency: 1
+cases:
+  - when:
+      it: Con prodotto dentro
+      en: With product left
+    qualifiers: [full]
+    streamId: hazardous
+    steps: [keep-closed, never-mix]
+    basis:
+      principle: paint-solvents
+  - when:
+      it: Flacone vuoto
+      en: Empty bottle
+    qualifiers: [empty]
+    keywords:
+      it: [flacone dell'ammoniaca]
+      en: [ammonia bottle]
+    streamId: plastic-metal
+    steps: [empty-rinse-squash]
+    basis:
+      source: perseidi-blog
+warnings:
+  - it: Con la candeggina sprigiona gas tossici.
+    en: With bleach it gives off toxic gas.

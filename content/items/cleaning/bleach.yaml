@@ -1,0 +1,33 @@
+name:
+  it: Candeggina
+  en: Bleach
+synonyms:
+  it: [varechina, ipoclorito di sodio]
+  en: [chlorine bleach]
+keywords:
+  it: [varecchina, Amuchina, sbiancante, spray antimuffa]
+  en: [Clorox, Javex, mould remover, mildew remover]
+frequency: 2
+cases:
+  - when:
+      it: Con prodotto dentro
+      en: With product left
+    qualifiers: [full]
+    streamId: hazardous
+    steps: [keep-closed, never-mix]
+    basis:
+      principle: paint-solvents
+  - when:
+      it: Flacone vuoto
+      en: Empty bottle
+    qualifiers: [empty]
+    keywords:
+      it: [flacone della candeggina]
+      en: [bleach bottle]
+    streamId: plastic-metal
+    steps: [empty-rinse-squash]
+    basis:
+      source: perseidi-blog
+warnings:
+  - it: Con ammoniaca o acidi sprigiona gas tossici.
+    en: With ammonia or acids it gives off toxic gas.

@@ -1,0 +1,24 @@
+name:
+  it: Battipanni
+  en: Carpet beater
+synonyms:
+  it: [battipanni per tappeti]
+  en: [rug beater]
+frequency: 1
+cases:
+  - when:
+      it: Di plastica
+      en: Plastic
+    qualifiers: [plastic]
+    streamId: residual
+    steps: [no-need-to-dismantle]
+    basis:
+      principle: plastic-object
+  - when:
+      it: Di vimini o legno
+      en: Wicker or wood
+    qualifiers: [wood]
+    streamId: bulky
+    steps: [donate]
+    basis:
+      principle: wood-metal-object

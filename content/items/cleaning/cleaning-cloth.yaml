@@ -1,0 +1,16 @@
+name:
+  it: Panno per le pulizie
+  en: Cleaning cloth
+synonyms:
+  it: [panno, pezzetta, panno in microfibra]
+  en: [dishcloth, microfibre cloth]
+keywords:
+  it: [panno spugna, pelle di daino, Vileda, panno per occhiali]
+  en: [microfiber cloth, J-cloth, sponge cloth, chamois, lens cloth]
+frequency: 3
+cases:
+  - streamId: residual
+    steps: [wring-out]
+    basis:
+      principle: no-separate-collection
+warnings: [not-clothes-bin]

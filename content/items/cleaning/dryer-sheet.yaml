@@ -1,0 +1,17 @@
+name:
+  it: Foglietto acchiappacolore
+  en: Colour catcher sheet
+synonyms:
+  it: [acchiappacolore, catturacolore]
+  en: [color catcher]
+keywords:
+  it: [foglietti per asciugatrice]
+  en: [dryer sheet, fabric softener sheet]
+frequency: 3
+cases:
+  - streamId: residual
+    steps: [close-in-bag]
+    basis:
+      principle: no-separate-collection
+parts: [card-box]
+warnings: [not-paper]

@@ -1,0 +1,15 @@
+name:
+  it: Piumino per la polvere
+  en: Feather duster
+synonyms:
+  it: [spolverino]
+  en: [duster]
+keywords:
+  it: [levaragnatele]
+  en: [cobweb brush]
+frequency: 1
+cases:
+  - streamId: residual
+    steps: [no-need-to-dismantle]
+    basis:
+      principle: no-separate-collection

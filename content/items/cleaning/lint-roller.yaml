@@ -1,0 +1,13 @@
+name:
+  it: Rullo levapelucchi
+  en: Lint roller
+synonyms:
+  it: [spazzola adesiva, rullo adesivo]
+  en: [sticky roller, lint roller sheets]
+frequency: 2
+cases:
+  - streamId: residual
+    steps: [no-need-to-dismantle]
+    basis:
+      principle: no-separate-collection
+warnings: [not-paper]
