@@ -1,0 +1,16 @@
+name:
+  it: Ciabatte di plastica
+  en: Flip-flops
+synonyms:
+  it: [infradito, ciabatte di gomma, ciabatte da mare]
+  en: [plastic sandals, pool slides]
+keywords:
+  it: [ciabatte, Crocs, Havaianas]
+  en: [Crocs, jelly shoes]
+frequency: 2
+cases:
+  - streamId: residual
+    steps: [no-need-to-dismantle]
+    basis:
+      source: corepla-2019
+warnings: [not-packaging]

@@ -1,0 +1,27 @@
+name:
+  it: Sandali
+  en: Sandals
+synonyms:
+  it: [scarpe aperte]
+  en: [open-toe shoes]
+keywords:
+  it: [zoccoli, espadrillas, zeppe]
+  en: [clogs, espadrilles]
+frequency: 1
+cases:
+  - when:
+      it: Con normale usura
+      en: With ordinary wear
+    qualifiers: [intact]
+    streamId: clothes
+    steps: [tie-pair]
+    basis:
+      source: weekend-march-2026
+  - when:
+      it: A pezzi o con muffa
+      en: Falling apart or mouldy
+    qualifiers: [broken, dirty]
+    streamId: residual
+    steps: [close-in-bag]
+    basis:
+      principle: no-separate-collection
