@@ -4,9 +4,15 @@ name:
 synonyms:
   it: [occhiali da vista, occhiali da sole, montatura]
   en: [spectacles, eyeglasses, sunglasses]
+keywords:
+  it: [lenti degli occhiali, occhiali da lettura]
+  en: [reading glasses, eyeglass lenses, spectacle frames]
 frequency: 1
 cases:
-  - streamId: residual
+  - when:
+      it: Senza elettronica
+      en: Without electronics
+    streamId: residual
     steps:
       - it: Se sono integri, puoi donarli.
         en: If they are intact, you can donate them.
@@ -14,7 +20,15 @@ cases:
         en: If the lenses are broken, wrap them.
     basis:
       source: spectacles-2025
-warnings:
-  - not-glass
-  - it: Gli occhiali smart sono rifiuti elettrici.
-    en: Smart glasses are electrical waste.
+  - when:
+      it: Smart, con batteria
+      en: Smart, with a battery
+    qualifiers: [electric]
+    keywords:
+      it: [occhiali smart]
+      en: [smart glasses]
+    streamId: electricals
+    steps: [erase-data, small-device-take-back]
+    basis:
+      source: spectacles-2025
+warnings: [not-glass]

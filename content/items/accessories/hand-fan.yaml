@@ -1,0 +1,12 @@
+name:
+  it: Ventaglio
+  en: Folding fan
+synonyms:
+  it: [ventaglio pieghevole]
+  en: [hand fan]
+frequency: 1
+cases:
+  - streamId: residual
+    steps: [no-need-to-dismantle]
+    basis:
+      principle: no-separate-collection

@@ -1,0 +1,12 @@
+name:
+  it: Mascherina per dormire
+  en: Sleep mask
+synonyms:
+  it: [mascherina per gli occhi]
+  en: [eye mask, blindfold]
+frequency: 1
+cases:
+  - streamId: residual
+    steps: [no-need-to-dismantle]
+    basis:
+      principle: no-separate-collection
