@@ -1,0 +1,2 @@
+export const finderComponents = { CentresScreen: () => null, CentreScreen: () => null };
+export const finderStores = [];

@@ -1,0 +1,66 @@
+import { BottomTabBar, Tabs } from 'expo-router/js-tabs';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import Info from 'lucide-react-native/icons/info';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import Search from 'lucide-react-native/icons/search';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { commonMessages } from '../i18n/common-messages';
+import { useMessages } from '../i18n/language-context';
+import { fonts, useColours, useIsWideLayout } from '../ui/theme';
+
+const TAB_BAR_HEIGHT = 58;
+
+const TABS = [
+  { routeName: '(search)', titleKey: 'searchTab', Glyph: Search },
+  { routeName: 'centres', titleKey: 'centresTab', Glyph: MapPin },
+  { routeName: 'calendar', titleKey: 'calendarTab', Glyph: CalendarDays },
+  { routeName: 'info', titleKey: 'infoTab', Glyph: Info },
+] as const;
+
+export function TabsLayout() {
+  const messages = useMessages(commonMessages);
+  const colours = useColours();
+  const isWide = useIsWideLayout();
+  const insets = useSafeAreaInsets();
+  return (
+    <Tabs
+      backBehavior="history"
+      tabBar={(props) => (
+        <View role="navigation" style={isWide && styles.sidebarContainer}>
+          <BottomTabBar {...props} />
+        </View>
+      )}
+      screenOptions={{
+        headerShown: false,
+        tabBarPosition: isWide ? 'left' : 'bottom',
+        tabBarActiveTintColor: colours.accent,
+        tabBarActiveBackgroundColor: isWide ? colours.accentSurface : undefined,
+        tabBarInactiveTintColor: colours.textMuted,
+        tabBarLabelStyle: isWide ? styles.sidebarLabel : styles.label,
+        tabBarStyle: isWide ? styles.sidebar : { height: TAB_BAR_HEIGHT + insets.bottom },
+      }}
+    >
+      {TABS.map(({ routeName, titleKey, Glyph }) => (
+        <Tabs.Screen
+          key={routeName}
+          name={routeName}
+          options={{
+            title: messages[titleKey],
+            tabBarAccessibilityLabel: messages[titleKey],
+            tabBarIcon: ({ color, focused }) => (
+              <Glyph aria-hidden color={color} size={24} strokeWidth={focused ? 2.6 : 1.8} />
+            ),
+          }}
+        />
+      ))}
+    </Tabs>
+  );
+}
+
+const styles = StyleSheet.create({
+  label: { fontFamily: fonts.bold, fontWeight: 'normal', fontSize: 12 },
+  sidebarContainer: { flexDirection: 'row' },
+  sidebar: { minWidth: 200 },
+  sidebarLabel: { fontFamily: fonts.bold, fontWeight: 'normal', fontSize: 16 },
+});
