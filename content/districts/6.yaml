@@ -1,0 +1,37 @@
+name: Roma delle Torri
+neighbourhoods:
+  - Borghesiana
+  - Castelverde
+  - Colle degli Abeti
+  - Colle del Sole
+  - Colle Monfortani
+  - Colle Prenestino
+  - Consorzio Torre Gaia
+  - Corcolle
+  - Finocchio
+  - Fosso San Giuliano
+  - Giardinetti
+  - Giardini di Corcolle
+  - Lunghezza
+  - Osa
+  - Osteria dell'Osa
+  - Pantano Borghese
+  - Ponte di Nona
+  - Prato Fiorito
+  - Rocca Cencia
+  - San Vittorino
+  - Tor Bella Monaca
+  - Tor Vergata
+  - Torre Angela
+  - Torre Gaia
+  - Torre Maura
+  - Torrenova
+  - Valle Castiglione
+  - Valle Fiorita
+  - Villa Verde
+  - Villaggio Breda
+  - Villaggio Falcone
+  - Villaggio Prenestino
+sources:
+  - district-names
+  - openstreetmap

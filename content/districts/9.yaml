@@ -1,0 +1,34 @@
+name: EUR
+neighbourhoods:
+  - Borgo Santa Fumia
+  - Casal Fattoria
+  - Castel di Leva
+  - Cecchignola
+  - Colle dei Pini
+  - Decima
+  - Divino Amore
+  - EUR
+  - Falcognana
+  - Fonte Laurentina
+  - Fonte Meravigliosa
+  - Mezzocammino
+  - Monte Migliore
+  - Mostacciano
+  - Poggio del Torrino
+  - Schizzanello
+  - Selvotta
+  - Solfarata
+  - Spinaceto
+  - Spregamore
+  - Tor de' Cenci
+  - Torrino
+  - Torrino Nord
+  - Tre Pini
+  - Trigoria
+  - Trigoria Alta
+  - Vallerano
+  - Vitinia
+sources:
+  - district-names
+  - openstreetmap
+  - calendar-mostacciano-2024
