@@ -59,8 +59,8 @@ empty-furniture:
   it: Svuota ripiani e cassetti.
   en: Empty the shelves and drawers.
 protect-glass-panels:
-  it: Proteggi vetri e specchi con del cartone.
-  en: Protect glass and mirrors with cardboard.
+  it: Proteggi le parti in vetro con del cartone.
+  en: Protect any glass with cardboard.
 fold-tie-shut:
   it: Chiudi e lega le parti che si aprono.
   en: Fold it and tie it shut.
@@ -86,11 +86,29 @@ thermal-paper:
   it: 'È carta termica: non va con la carta.'
   en: Thermal paper does not go with paper.
 object-not-packaging:
-  it: 'Non è un imballaggio: non va con la plastica.'
-  en: 'Not packaging: keep it out of the plastic bin.'
-metal-not-packaging:
-  it: 'Non è un imballaggio: non va con le lattine.'
-  en: 'Not packaging: it does not go with cans.'
+  it: Non va con plastica e metalli.
+  en: It does not go with plastic and metal.
 many-pieces-to-centre:
-  it: Se i pezzi sono molti, portali a un centro di raccolta.
-  en: If there are many pieces, take them to a collection centre.
+  it: Se i pezzi sono molti o grandi, portali a un centro di raccolta.
+  en: If the pieces are many or large, take them to a collection centre.
+do-not-charge:
+  it: Non ricaricare e tieni lontano dal calore.
+  en: Do not charge it; keep it away from heat.
+battery-emergency:
+  it: Se fuma o scotta, allontanati e chiama il 112.
+  en: If it smokes or gets hot, move away and call 112.
+motor-is-electrical:
+  it: Se ha un motore, è un rifiuto elettrico.
+  en: If it has a motor, it is electrical waste.
+coated-is-residual:
+  it: La carta plastificata, oleata o con glitter va nell'indifferenziato.
+  en: Laminated, greaseproof or glittery paper is residual waste.
+oversize-to-centre:
+  it: Se non entra in un sacchetto, va a un centro di raccolta.
+  en: If it does not fit in a bin bag, it goes to a collection centre.
+confirm-mechanical:
+  it: Controlla che non abbia pile.
+  en: Check that it has no battery.
+bag-against-leaks:
+  it: 'Chiudi in un sacchetto: può colare.'
+  en: 'Seal it in a bag: it may leak.'

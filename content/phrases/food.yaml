@@ -85,3 +85,21 @@ full-capsule-rule:
 biodegradable-not-enough:
   it: La sola scritta «biodegradabile» non basta per l'organico.
   en: The word “biodegradable” alone is not enough for the organic bin.
+compostable-is-organic:
+  it: Con il marchio compostabile EN 13432 va invece nell'organico.
+  en: With the EN 13432 compostable mark it is organic waste instead.
+offcut-is-residual:
+  it: Un pezzetto tascabile che non è un imballaggio può andare nell'indifferenziato.
+  en: A pocket-size piece that is not packaging can go in residual waste.
+soiled-is-organic:
+  it: La carta che resta sporca di cibo, se non è plastificata, va nell'organico.
+  en: Paper that stays soiled by food is organic waste, unless it is plastic-coated.
+plastic-or-aluminium:
+  it: Vale sia per la plastica sia per l'alluminio.
+  en: This applies to both plastic and aluminium.
+squeeze-out-fully:
+  it: Spremi fino in fondo.
+  en: Squeeze it right out.
+hammer-down-nails:
+  it: Ribatti i chiodi che sporgono.
+  en: Hammer down any protruding nails.

@@ -5,32 +5,16 @@ synonyms:
   it: [climatizzatore, aria condizionata]
   en: [air conditioning unit]
 keywords:
-  it: [split, unità esterna, pompa di calore]
-  en: [AC unit, heat pump, aircon, window air conditioner]
+  it: [split, unità esterna, pompa di calore, condizionatore portatile, Pinguino]
+  en: [AC unit, heat pump, aircon, window air conditioner, portable air conditioner]
 frequency: 1
 cases:
-  - when:
-      it: Fisso, a parete
-      en: Fixed to the wall
-    streamId: electricals
+  - streamId: electricals
     steps:
-      - it: Fallo smontare da un tecnico abilitato.
-        en: Have a qualified technician remove it.
-      - appliance-take-back
-    homePickup: true
-    basis:
-      source: riciclacasa-2021
-  - when:
-      it: Portatile
-      en: Portable
-    keywords:
-      it: [condizionatore portatile, Pinguino]
-      en: [portable air conditioner]
-    streamId: electricals
-    steps:
-      - drain-water
-      - it: Trasportalo in verticale.
-        en: Carry it upright.
+      - it: Se è fisso, fallo smontare da un tecnico.
+        en: If it is fixed, have a technician remove it.
+      - it: Se è portatile, svuota l'acqua e trasportalo in verticale.
+        en: If it is portable, drain it and carry it upright.
       - appliance-take-back
     homePickup: true
     basis:

@@ -15,7 +15,7 @@ cases:
         en: Take out the filter.
       - unplug-wind-cable
     basis:
-      source: weekend-february-2026
+      principle: electrical
 parts:
   - name:
       it: Filtro

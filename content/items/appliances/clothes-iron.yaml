@@ -10,6 +10,6 @@ keywords:
 frequency: 1
 cases:
   - streamId: electricals
-    steps: [drain-water, unplug-wind-cable]
+    steps: [cool, drain-water, unplug-wind-cable]
     basis:
       source: weekend-february-2026

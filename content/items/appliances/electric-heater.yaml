@@ -5,8 +5,8 @@ synonyms:
   it: [stufetta, termoventilatore, radiatore elettrico]
   en: [space heater, fan heater, oil-filled radiator]
 keywords:
-  it: [Caldobagno, termoconvettore, stufa alogena, radiatore a olio, scaldasalviette elettrico, ventilconvettore]
-  en: [heater, convector, baseboard heater, halogen heater, heated towel rail]
+  it: [Caldobagno, termoconvettore, stufa alogena, radiatore a olio, scaldasalviette elettrico, ventilconvettore, caminetto elettrico, stendino elettrico]
+  en: [heater, convector, baseboard heater, halogen heater, heated towel rail, electric fireplace]
 frequency: 1
 cases:
   - streamId: electricals

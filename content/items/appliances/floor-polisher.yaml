@@ -12,4 +12,4 @@ cases:
   - streamId: electricals
     steps: [unplug-wind-cable, appliance-take-back]
     basis:
-      source: weekend-february-2026
+      principle: electrical

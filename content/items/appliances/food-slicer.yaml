@@ -5,8 +5,8 @@ synonyms:
   it: []
   en: [meat slicer]
 keywords:
-  it: [coltello elettrico, affettasalumi]
-  en: [electric knife, electric carving knife, deli slicer]
+  it: [coltello elettrico, affettasalumi, affettaverdure elettrico, pelapatate elettrico]
+  en: [electric knife, electric carving knife, deli slicer, electric vegetable slicer, electric peeler]
 frequency: 1
 cases:
   - streamId: electricals

@@ -12,5 +12,5 @@ cases:
   - streamId: electricals
     steps: [remove-food, keep-device-whole]
     basis:
-      source: weekend-february-2026
+      principle: electrical
 warnings: [refrigerant-pipes]

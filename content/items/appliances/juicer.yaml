@@ -6,7 +6,7 @@ synonyms:
   en: [juice extractor, electric citrus press]
 keywords:
   it: [centrifuga, estrattore, passapomodoro elettrico]
-  en: [slow juicer]
+  en: [slow juicer, electric lemon squeezer]
 frequency: 1
 cases:
   - streamId: electricals

@@ -12,5 +12,5 @@ cases:
   - streamId: electricals
     steps: [remove-batteries, small-device-take-back]
     basis:
-      source: weekend-february-2026
+      principle: electrical
 parts: [batteries]

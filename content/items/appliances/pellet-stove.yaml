@@ -4,9 +4,6 @@ name:
 synonyms:
   it: [termostufa]
   en: [pellet burner]
-keywords:
-  it: [caminetto elettrico, stufa]
-  en: [electric fireplace]
 frequency: 1
 cases:
   - streamId: electricals

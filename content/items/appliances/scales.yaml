@@ -25,18 +25,14 @@ cases:
       it: [stadera]
       en: [spring balance]
     streamId: bulky
-    steps:
-      - it: Controlla che non abbia pile né display.
-        en: Check that it has no battery or display.
+    steps: [confirm-mechanical]
     basis:
       principle: wood-metal-object
   - when:
       it: Meccanica, in plastica
       en: Mechanical, made of plastic
     streamId: residual
-    steps:
-      - it: Controlla che non abbia pile né display.
-        en: Check that it has no battery or display.
+    steps: [confirm-mechanical]
     basis:
       principle: plastic-object
 parts: [batteries]

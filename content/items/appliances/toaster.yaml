@@ -10,9 +10,6 @@ keywords:
 frequency: 1
 cases:
   - streamId: electricals
-    steps:
-      - it: Scuoti via le briciole.
-        en: Shake out the crumbs.
-      - small-device-take-back
+    steps: [shake-out-crumbs, small-device-take-back]
     basis:
       source: weekend-february-2026

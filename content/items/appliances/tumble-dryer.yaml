@@ -5,7 +5,7 @@ synonyms:
   it: [asciugabiancheria]
   en: [clothes dryer]
 keywords:
-  it: [stendino elettrico]
+  it: []
   en: [dryer, spin dryer]
 frequency: 1
 cases:

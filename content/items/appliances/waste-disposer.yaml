@@ -10,6 +10,6 @@ keywords:
 frequency: 1
 cases:
   - streamId: electricals
-    steps: [mains-off, remove-food]
+    steps: [mains-off, keep-device-whole]
     basis:
       principle: electrical

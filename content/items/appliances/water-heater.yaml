@@ -11,9 +11,10 @@ frequency: 1
 cases:
   - streamId: electricals
     steps:
-      - drain-water
       - it: Fai scollegare corrente e gas da un tecnico.
         en: Have a technician disconnect power and gas.
+      - it: Svuota l'acqua quando è fredda.
+        en: Drain the water once it is cold.
       - appliance-take-back
     homePickup: true
     basis:

@@ -25,11 +25,7 @@ cases:
       it: [batteria gonfia]
       en: [swollen battery]
     streamId: ask-ama
-    steps:
-      - it: Non caricarla e tienila lontana dal calore.
-        en: Do not charge it; keep it away from heat.
-      - it: Se fuma o scotta, allontanati e chiama il 112.
-        en: If it smokes or gets hot, move away and call 112.
+    steps: [do-not-charge, battery-emergency]
     basis:
       principle: no-known-route
 warnings: [lithium-fire]

@@ -9,8 +9,22 @@ keywords:
   en: [powerbank]
 frequency: 1
 cases:
-  - streamId: electricals
+  - when:
+      it: Integro
+      en: Undamaged
+    qualifiers: [intact]
+    streamId: electricals
     steps: [keep-device-whole, small-device-take-back]
     basis:
       principle: electrical
+  - when:
+      it: Gonfio o schiacciato
+      en: Swollen or crushed
+    keywords:
+      it: [power bank gonfio]
+      en: [swollen power bank]
+    streamId: ask-ama
+    steps: [do-not-charge, battery-emergency]
+    basis:
+      principle: no-known-route
 warnings: [lithium-fire]

@@ -16,3 +16,6 @@ cases:
         en: Carry it upright and do not open it.
     basis:
       principle: batteries
+warnings:
+  - it: Contiene piombo e acido, come la batteria dell'auto.
+    en: It holds lead and acid, like a car battery.

@@ -5,8 +5,8 @@ synonyms:
   it: [svapo, e-cig, sigaretta elettronica usa e getta]
   en: [vape, disposable vape, vape pen]
 keywords:
-  it: [puff, vape, IQOS, glo, Elf Bar, riscaldatore di tabacco]
-  en: [electronic cigarette, Juul, IQOS, Elf Bar, heated tobacco device]
+  it: [puff, vape, IQOS, glo, Elf Bar, riscaldatore di tabacco, narghilè elettronico, pipa elettronica, sigaro elettronico]
+  en: [electronic cigarette, Juul, IQOS, Elf Bar, heated tobacco device, electronic hookah, electronic pipe]
 frequency: 2
 cases:
   - streamId: electricals
@@ -17,4 +17,7 @@ cases:
     basis:
       source: e-cigarettes-2023
 parts: [batteries]
-warnings: [built-in-battery]
+warnings:
+  - built-in-battery
+  - it: Non aprire quelle usa e getta per togliere la batteria.
+    en: Do not open a disposable one to get the battery out.

@@ -5,8 +5,8 @@ synonyms:
   it: [e-reader, Kindle]
   en: [ebook reader, Kindle]
 keywords:
-  it: [Kobo, palmare, agenda elettronica, traduttore elettronico]
-  en: [Kobo, PDA, electronic organiser]
+  it: [Kobo, palmare, agenda elettronica, traduttore elettronico, libro elettronico]
+  en: [Kobo, PDA, electronic organiser, electronic book]
 frequency: 1
 cases:
   - streamId: electricals

@@ -11,7 +11,7 @@ frequency: 2
 cases:
   - streamId: electricals
     steps:
-      - it: Consegna anche la custodia di ricarica.
+      - it: Se c'è, consegna anche la custodia di ricarica.
         en: Hand in any charging case too.
       - small-device-take-back
     basis:

@@ -10,8 +10,6 @@ keywords:
 frequency: 2
 cases:
   - streamId: hazardous
-    steps:
-      - it: "Chiudila in un sacchetto: può colare."
-        en: "Seal it in a bag: it may leak."
+    steps: [bag-against-leaks]
     basis:
       principle: paint-solvents

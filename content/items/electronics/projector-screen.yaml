@@ -6,19 +6,8 @@ synonyms:
   en: [projection screen]
 frequency: 1
 cases:
-  - when:
-      it: Manuale
-      en: Manual
-    qualifiers: [manual]
-    streamId: bulky
+  - streamId: bulky
     steps: [roll-up-tie]
     basis:
       principle: bulky-object
-  - when:
-      it: Motorizzato
-      en: Motorised
-    qualifiers: [electric]
-    streamId: electricals
-    steps: [roll-up-tie]
-    basis:
-      principle: electrical
+warnings: [motor-is-electrical]

@@ -5,8 +5,8 @@ synonyms:
   it: [chiavetta OTP]
   en: []
 keywords:
-  it: [chiave elettronica, token, chiave auto con telecomando, Telepass]
-  en: [electronic key, key fob, car key fob, toll transponder]
+  it: [token, Telepass]
+  en: [toll transponder]
 frequency: 1
 cases:
   - streamId: electricals

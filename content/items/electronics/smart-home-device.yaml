@@ -5,8 +5,8 @@ synonyms:
   it: [altoparlante smart, dispositivo domotico]
   en: [voice assistant, smart home device]
 keywords:
-  it: [Alexa, Amazon Echo, Google Home, presa smart, domotica, cornice digitale]
-  en: [Alexa, Amazon Echo, Google Home, smart plug, digital photo frame]
+  it: [Alexa, Amazon Echo, Google Home, presa smart, domotica]
+  en: [Alexa, Amazon Echo, Google Home, smart plug]
 frequency: 1
 cases:
   - streamId: electricals

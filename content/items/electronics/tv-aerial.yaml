@@ -11,8 +11,8 @@ frequency: 1
 cases:
   - streamId: electricals
     steps:
-      - it: Falla smontare da un antennista.
-        en: Have an installer take it down.
+      - it: Se è sul tetto, chiama un antennista.
+        en: If it is on the roof, call an installer.
       - wrap-sharp
     basis:
       principle: electrical

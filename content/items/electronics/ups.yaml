@@ -11,8 +11,8 @@ frequency: 1
 cases:
   - streamId: electricals
     steps:
-      - it: Spegni e non aprire la batteria.
-        en: Switch it off and do not open the battery.
+      - it: Spegnilo e non aprirlo.
+        en: Switch it off and do not open it.
       - appliance-take-back
     basis:
       principle: electrical

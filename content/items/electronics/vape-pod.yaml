@@ -10,9 +10,6 @@ keywords:
 frequency: 2
 cases:
   - streamId: electricals
-    steps:
-      - it: "Chiudi in un sacchetto: può colare."
-        en: "Seal it in a bag: it may leak."
-      - small-device-take-back
+    steps: [bag-against-leaks, small-device-take-back]
     basis:
       principle: electrical

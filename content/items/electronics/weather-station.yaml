@@ -4,6 +4,9 @@ name:
 synonyms:
   it: [termometro da ambiente digitale, igrometro]
   en: [digital room thermometer, hygrometer]
+keywords:
+  it: [barometro digitale]
+  en: [digital barometer]
 frequency: 1
 cases:
   - streamId: electricals

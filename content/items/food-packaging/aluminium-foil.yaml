@@ -5,8 +5,8 @@ synonyms:
   it: [carta stagnola, stagnola, carta di alluminio]
   en: [tin foil, foil, kitchen foil]
 keywords:
-  it: [carta argentata, alluminio per alimenti, pellicola di alluminio, Cuki]
-  en: [aluminum foil, tinfoil, silver foil]
+  it: [carta argentata, alluminio per alimenti, pellicola di alluminio, Cuki, stagnola del cioccolato]
+  en: [aluminum foil, tinfoil, silver foil, chocolate foil]
 frequency: 3
 cases:
   - streamId: plastic-metal

@@ -6,7 +6,7 @@ synonyms:
   en: [aluminium tray, foil container]
 keywords:
   it: [pirottino di alluminio, stampino di alluminio]
-  en: [aluminum pie plate, foil pan, disposable roasting pan]
+  en: [aluminum pie plate, foil pan, disposable roasting pan, foil cupcake case]
 frequency: 3
 cases:
   - streamId: plastic-metal

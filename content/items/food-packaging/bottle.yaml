@@ -26,14 +26,6 @@ cases:
     basis:
       source: glass-campaign-2023
   - when:
-      it: Di alluminio
-      en: Aluminium
-    qualifiers: [metal]
-    streamId: plastic-metal
-    steps: [empty-rinse]
-    basis:
-      principle: aluminium-packaging
-  - when:
       it: Di ceramica o cristallo
       en: Ceramic or crystal
     qualifiers: [ceramic, crystal]
@@ -41,11 +33,4 @@ cases:
     steps: [wrap-if-shattered]
     basis:
       principle: other-glass-ceramics
-  - when:
-      it: Con marchio compostabile
-      en: Certified compostable
-    qualifiers: [compostable]
-    streamId: organic
-    steps: [check-compostable-mark]
-    basis:
-      principle: certified-compostable
+warnings: [compostable-is-organic]

@@ -25,3 +25,4 @@ cases:
     steps: [remove-food]
     basis:
       source: paper-campaign-2024
+warnings: [coated-is-residual]

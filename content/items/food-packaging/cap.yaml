@@ -5,7 +5,7 @@ synonyms:
   it: [tappo di bottiglia]
   en: [bottle top, stopper]
 keywords:
-  it: [tappetto, chiusura per bottiglie]
+  it: [chiusura per bottiglie]
   en: []
 frequency: 3
 cases:

@@ -9,27 +9,10 @@ keywords:
   en: [candy bar wrapper]
 frequency: 3
 cases:
-  - when:
-      it: Di plastica
-      en: Plastic
-    qualifiers: [plastic]
-    streamId: plastic-metal
-    steps: [shake-out-crumbs]
+  - streamId: plastic-metal
+    steps: [shake-out-crumbs, plastic-or-aluminium]
     basis:
       principle: plastic-packaging
-  - when:
-      it: Di alluminio
-      en: Aluminium
-    qualifiers: [metal]
-    keywords:
-      it: [stagnola del cioccolato]
-      en: [chocolate foil]
-    streamId: plastic-metal
-    steps:
-      - it: Appallottola insieme i pezzi piccoli.
-        en: Scrunch small pieces into one ball.
-    basis:
-      source: ama-packaging
 parts:
   - name:
       it: Fascetta di carta

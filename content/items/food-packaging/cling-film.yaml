@@ -9,19 +9,8 @@ keywords:
   en: [Saran wrap, clingfilm, food wrap]
 frequency: 3
 cases:
-  - when:
-      it: Di plastica
-      en: Plastic
-    qualifiers: [plastic]
-    streamId: plastic-metal
+  - streamId: plastic-metal
     steps: [remove-food]
     basis:
       principle: plastic-packaging
-  - when:
-      it: Con marchio compostabile
-      en: Certified compostable
-    qualifiers: [compostable]
-    streamId: organic
-    steps: [check-compostable-mark]
-    basis:
-      principle: certified-compostable
+warnings: [compostable-is-organic]

@@ -2,7 +2,7 @@ name:
   it: Capsula del caffè
   en: Coffee capsule
 synonyms:
-  it: [capsula del caffè in plastica, capsula caffè non compostabile]
+  it: [capsula del caffè in plastica]
   en: [coffee pod, plastic coffee pod]
 keywords:
   it: [capsula, Dolce Gusto, Lavazza A Modo Mio, Caffitaly, capsula del tè, capsula del ginseng]
@@ -13,6 +13,9 @@ cases:
       it: Con il caffè dentro
       en: With the coffee inside
     qualifiers: [full]
+    keywords:
+      it: [capsula caffè non compostabile]
+      en: []
     streamId: residual
     steps: [drain]
     basis:

@@ -5,8 +5,8 @@ synonyms:
   it: [contenitore compostabile]
   en: [compostable container]
 keywords:
-  it: [vaschetta in polpa di cellulosa, vaschetta biodegradabile]
-  en: [bagasse container, compostable clamshell]
+  it: [vaschetta in polpa di cellulosa, vaschetta biodegradabile, pirottino compostabile, vaschetta del gelato compostabile]
+  en: [bagasse container, compostable clamshell, compostable cupcake case, compostable ice cream tub]
 frequency: 2
 cases:
   - streamId: organic

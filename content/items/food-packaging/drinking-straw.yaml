@@ -18,7 +18,7 @@ cases:
       - it: Separa dal bicchiere.
         en: Take it out of the cup.
     basis:
-      principle: plastic-object
+      principle: no-separate-collection
   - when:
       it: Di carta, usata
       en: Paper, used

@@ -22,7 +22,7 @@ cases:
       en: Clean paper
     qualifiers: [paper]
     streamId: paper
-    steps: [remove-food]
+    steps: [remove-food, soiled-is-organic]
     basis:
       principle: clean-paper
   - when:

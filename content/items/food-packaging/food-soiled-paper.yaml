@@ -13,6 +13,4 @@ cases:
     steps: [tear-soiled-paper]
     basis:
       source: ama-organic
-warnings:
-  - it: Se è oleata o plastificata va nell'indifferenziato.
-    en: If it is greaseproof or plastic-coated, it is residual waste.
+warnings: [coated-is-residual]

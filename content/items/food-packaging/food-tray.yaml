@@ -30,7 +30,7 @@ cases:
       en: Clean paper
     qualifiers: [paper]
     streamId: paper
-    steps: [remove-food]
+    steps: [remove-food, soiled-is-organic]
     basis:
       source: paper-campaign-2024
   - when:

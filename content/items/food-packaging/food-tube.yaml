@@ -10,9 +10,7 @@ keywords:
 frequency: 2
 cases:
   - streamId: plastic-metal
-    steps:
-      - it: Spremi fino in fondo.
-        en: Squeeze it right out.
+    steps: [squeeze-out-fully]
     basis:
       principle: aluminium-packaging
 parts: [plastic-cap]

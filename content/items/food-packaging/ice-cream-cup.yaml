@@ -4,9 +4,6 @@ name:
 synonyms:
   it: [coppetta della gelateria]
   en: [gelato cup]
-keywords:
-  it: [coppetta della granita]
-  en: []
 frequency: 2
 cases:
   - when:
@@ -14,13 +11,16 @@ cases:
       en: Clean paper
     qualifiers: [paper, clean]
     streamId: paper
-    steps: [remove-food, read-pack-label]
+    steps: [remove-food, soiled-is-organic, read-pack-label]
     basis:
-      source: paper-campaign-2024
+      principle: clean-paper
   - when:
       it: Di plastica
       en: Plastic
     qualifiers: [plastic]
+    keywords:
+      it: [coppetta della granita]
+      en: []
     streamId: plastic-metal
     steps: [empty]
     basis:

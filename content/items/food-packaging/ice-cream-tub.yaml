@@ -28,11 +28,4 @@ cases:
     steps: [empty-rinse]
     basis:
       source: paper-campaign-2024
-  - when:
-      it: Con marchio compostabile
-      en: Certified compostable
-    qualifiers: [compostable]
-    streamId: organic
-    steps: [check-compostable-mark]
-    basis:
-      source: biorepack
+warnings: [compostable-is-organic]

@@ -9,18 +9,8 @@ keywords:
   en: [lollipop stick]
 frequency: 2
 cases:
-  - when:
-      it: Senza marchio compostabile
-      en: No compostable mark
-    streamId: residual
+  - streamId: residual
     steps: [remove-food]
     basis:
       principle: no-separate-collection
-  - when:
-      it: Con marchio compostabile
-      en: Certified compostable
-    qualifiers: [compostable]
-    streamId: organic
-    steps: [check-compostable-mark]
-    basis:
-      principle: certified-compostable
+warnings: [compostable-is-organic]

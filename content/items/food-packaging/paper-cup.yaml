@@ -15,6 +15,8 @@ cases:
     qualifiers: [clean]
     streamId: paper
     steps:
+      - it: Controlla che l'etichetta dica «carta».
+        en: Check that the label says it goes with paper.
       - it: Svuota, sciacqua e togli il coperchio.
         en: Empty, rinse and take off the lid.
     basis:

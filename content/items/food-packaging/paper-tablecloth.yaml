@@ -4,6 +4,9 @@ name:
 synonyms:
   it: [tovaglietta di carta, tovaglia usa e getta]
   en: [paper placemat, disposable tablecloth]
+keywords:
+  it: [centrino di carta]
+  en: [paper doily]
 frequency: 2
 cases:
   - when:
@@ -29,4 +32,4 @@ cases:
     streamId: residual
     steps: [remove-food]
     basis:
-      principle: unrecyclable-paper
+      principle: no-separate-collection

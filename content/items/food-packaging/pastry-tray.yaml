@@ -2,11 +2,11 @@ name:
   it: Vassoio della pasticceria
   en: Pastry tray
 synonyms:
-  it: [vassoio di cartone, sottotorta]
-  en: [cake board, cardboard tray]
+  it: [vassoio di cartone]
+  en: [cardboard tray]
 keywords:
   it: [cabaret delle paste, guantiera]
-  en: [cake base]
+  en: []
 frequency: 2
 cases:
   - when:
@@ -22,12 +22,12 @@ cases:
       en: Gold or plastic-coated
     qualifiers: [coated]
     keywords:
-      it: [vassoio dorato]
-      en: [gold cake board]
+      it: [vassoio dorato, sottotorta]
+      en: [gold cake board, cake board, cake base]
     streamId: residual
     steps: [remove-food]
     basis:
-      principle: unrecyclable-paper
+      principle: no-separate-collection
   - when:
       it: Carta sporca di cibo
       en: Paper soiled by food

@@ -10,8 +10,6 @@ keywords:
 frequency: 2
 cases:
   - streamId: plastic-metal
-    steps:
-      - it: Spremi fino in fondo.
-        en: Squeeze it right out.
+    steps: [squeeze-out-fully]
     basis:
       principle: plastic-packaging

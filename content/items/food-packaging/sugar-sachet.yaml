@@ -5,8 +5,8 @@ synonyms:
   it: [bustina del dolcificante]
   en: [sugar packet]
 keywords:
-  it: [bustina del lievito, involucro della bustina di tè]
-  en: [tea bag envelope, yeast sachet]
+  it: [involucro della bustina di tè]
+  en: [tea bag envelope]
 frequency: 3
 cases:
   - when:
@@ -18,9 +18,12 @@ cases:
     basis:
       principle: clean-paper
   - when:
-      it: Carta plastificata o oleata
-      en: Coated or greaseproof paper
+      it: Carta oleata o plastificata
+      en: Greaseproof or coated paper
     qualifiers: [coated]
+    keywords:
+      it: [bustina del lievito]
+      en: [yeast sachet]
     streamId: residual
     steps: [empty]
     basis:

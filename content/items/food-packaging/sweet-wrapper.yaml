@@ -10,23 +10,13 @@ keywords:
 frequency: 3
 cases:
   - when:
-      it: Di plastica
-      en: Plastic
-    qualifiers: [plastic]
+      it: Di plastica o alluminio
+      en: Plastic or foil
+    qualifiers: [plastic, metal]
     streamId: plastic-metal
     steps: [empty]
     basis:
       principle: plastic-packaging
-  - when:
-      it: Di alluminio
-      en: Aluminium
-    qualifiers: [metal]
-    streamId: plastic-metal
-    steps:
-      - it: Appallottola insieme i pezzi piccoli.
-        en: Scrunch small pieces into one ball.
-    basis:
-      principle: aluminium-packaging
   - when:
       it: Di carta cerata
       en: Waxed paper

@@ -30,10 +30,7 @@ cases:
       en: Clean paper
     qualifiers: [paper]
     streamId: paper
-    steps:
-      - remove-food
-      - it: Se resta sporco di cibo e non è plastificato, va nell'organico.
-        en: If it stays soiled by food and is not plastic-coated, it is organic waste.
+    steps: [remove-food, soiled-is-organic]
     basis:
       source: paper-campaign-2024
   - when:

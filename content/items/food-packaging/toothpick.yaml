@@ -9,18 +9,8 @@ keywords:
   en: [skewer, kebab stick]
 frequency: 3
 cases:
-  - when:
-      it: Senza marchio compostabile
-      en: No compostable mark
-    streamId: residual
+  - streamId: residual
     steps: [snap-points]
     basis:
       principle: no-separate-collection
-  - when:
-      it: Con marchio compostabile
-      en: Certified compostable
-    qualifiers: [compostable]
-    streamId: organic
-    steps: [check-compostable-mark]
-    basis:
-      principle: certified-compostable
+warnings: [compostable-is-organic]

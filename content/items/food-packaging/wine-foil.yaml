@@ -10,9 +10,6 @@ keywords:
 frequency: 2
 cases:
   - streamId: plastic-metal
-    steps:
-      - detach-from-pack
-      - it: Anche quella di plastica va nello stesso contenitore.
-        en: A plastic one goes in the same bin.
+    steps: [detach-from-pack, plastic-or-aluminium]
     basis:
       principle: aluminium-packaging

@@ -9,23 +9,10 @@ keywords:
   en: [shellfish, mussels, clams, oysters, scallops, snail shells]
 frequency: 2
 cases:
-  - when:
-      it: Scarti di cucina
-      en: Kitchen scraps
-    streamId: organic
+  - streamId: organic
     steps: [drain, tie-bag-odour]
     basis:
       principle: kitchen-scraps
-  - when:
-      it: Conchiglie decorative
-      en: Decorative shells
-    keywords:
-      it: [conchiglie]
-      en: [seashells]
-    streamId: residual
-    steps: [wrap-sharp]
-    basis:
-      principle: no-separate-collection
 warnings:
   - it: "Non abbiamo trovato una regola di AMA per questi gusci: se sono molti, chiedi al numero 800 867 035."
     en: "We found no AMA rule for these shells: for a large amount, ask on 800 867 035."

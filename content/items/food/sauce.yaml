@@ -12,7 +12,7 @@ cases:
   - streamId: organic
     steps:
       - scrape-from-container
-      - it: Se è molto liquido, assorbilo con carta da cucina.
-        en: If it is runny, soak it up with kitchen paper.
+      - it: Assorbi la parte liquida con carta da cucina.
+        en: Soak up any liquid with kitchen paper.
     basis:
       source: ama-organic

@@ -2,8 +2,8 @@ name:
   it: Libreria
   en: Bookcase
 synonyms:
-  it: [scaffale per libri]
-  en: [bookshelf]
+  it: [scaffale, scaffale per libri]
+  en: [bookshelf, shelving unit]
 keywords:
   it: [Billy, Kallax, étagère]
   en: [Billy, Kallax]

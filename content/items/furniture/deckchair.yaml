@@ -13,4 +13,4 @@ cases:
     steps: [fold-tie-shut]
     homePickup: true
     basis:
-      source: riciclacasa-2021
+      principle: bulky-object

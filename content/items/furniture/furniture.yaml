@@ -5,8 +5,8 @@ synonyms:
   it: [arredamento, mobilio]
   en: [piece of furniture, furnishings]
 keywords:
-  it: [mobiletto, arredi, mobile IKEA, mobile in truciolato]
-  en: [IKEA furniture, flat-pack furniture, wooden furniture]
+  it: [mobiletto, arredi, mobile IKEA, mobile in truciolato, portabottiglie]
+  en: [IKEA furniture, flat-pack furniture, wooden furniture, wine rack]
 frequency: 1
 cases:
   - streamId: bulky

@@ -10,4 +10,4 @@ cases:
     steps: [remove-nails-screws]
     homePickup: true
     basis:
-      source: centres-accept-2022
+      principle: bulky-object

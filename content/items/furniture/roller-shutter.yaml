@@ -5,8 +5,8 @@ synonyms:
   it: [serranda, avvolgibile]
   en: [rolling shutter]
 keywords:
-  it: [saracinesca, cassonetto della tapparella, basculante]
-  en: [garage door]
+  it: [saracinesca, cassonetto della tapparella]
+  en: []
 frequency: 1
 cases:
   - streamId: bulky

@@ -13,4 +13,4 @@ cases:
     steps: [fold-tie-shut]
     homePickup: true
     basis:
-      source: centres-accept-2022
+      principle: bulky-object

@@ -9,19 +9,7 @@ keywords:
   en: [shelves, shelf bracket, TV wall mount]
 frequency: 1
 cases:
-  - when:
-      it: In legno o metallo
-      en: Wood or metal
-    qualifiers: [wood, metal]
-    streamId: bulky
-    steps: [remove-nails-screws]
+  - streamId: bulky
+    steps: [remove-nails-screws, protect-glass-panels]
     basis:
-      principle: wood-metal-object
-  - when:
-      it: In vetro
-      en: Glass
-    qualifiers: [glass, crystal]
-    streamId: bulky
-    steps: [protect-glass-panels, not-glass, check-centre]
-    basis:
-      principle: other-glass-ceramics
+      principle: bulky-object

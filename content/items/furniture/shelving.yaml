@@ -1,19 +1,15 @@
 name:
-  it: Scaffale
-  en: Shelving unit
+  it: Scaffalatura metallica
+  en: Metal shelving
 synonyms:
-  it: [scaffalatura, scaffalatura metallica]
-  en: [shelving, metal shelving]
+  it: [scaffalatura]
+  en: [shelving]
 keywords:
-  it: [portabottiglie, rastrelliera]
-  en: [storage rack, wine rack]
+  it: [rastrelliera, scaffale di metallo]
+  en: [storage rack]
 frequency: 1
 cases:
-  - when:
-      it: In metallo
-      en: Metal
-    qualifiers: [metal]
-    streamId: bulky
+  - streamId: bulky
     steps:
       - dismantle-furniture
       - it: Lega insieme montanti e ripiani.
@@ -21,12 +17,3 @@ cases:
     homePickup: true
     basis:
       source: cerroncino-2023
-  - when:
-      it: In legno o plastica
-      en: Wood or plastic
-    qualifiers: [wood, plastic]
-    streamId: bulky
-    steps: [dismantle-furniture]
-    homePickup: true
-    basis:
-      source: centres-accept-2022

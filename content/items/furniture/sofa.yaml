@@ -9,11 +9,7 @@ keywords:
   en: [loveseat, sectional, chesterfield, chaise longue, hide-a-bed]
 frequency: 1
 cases:
-  - when:
-      it: Senza motore
-      en: With no motor
-    qualifiers: [manual]
-    streamId: bulky
+  - streamId: bulky
     steps:
       - it: Prenota il ritiro o portalo al centro.
         en: Book a pickup or take it to a centre.
@@ -22,15 +18,4 @@ cases:
     homePickup: true
     basis:
       source: riciclacasa-2021
-  - when:
-      it: Con motore elettrico
-      en: With an electric motor
-    qualifiers: [electric]
-    keywords:
-      it: [divano motorizzato]
-      en: [power reclining sofa]
-    streamId: electricals
-    steps: [unplug-wind-cable]
-    homePickup: true
-    basis:
-      principle: electrical
+warnings: [motor-is-electrical]

@@ -19,9 +19,7 @@ cases:
       en: Wind-up, with no battery
     qualifiers: [manual]
     streamId: residual
-    steps:
-      - it: Controlla che non abbia pile.
-        en: Check that it has no battery.
+    steps: [confirm-mechanical]
     basis:
       principle: no-separate-collection
 parts: [batteries]

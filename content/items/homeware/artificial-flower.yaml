@@ -16,12 +16,14 @@ cases:
     streamId: residual
     steps: [object-not-packaging]
     basis:
-      principle: plastic-object
+      principle: no-separate-collection
   - when:
       it: Pianta grande
       en: Large plant
     qualifiers: [large]
     streamId: bulky
-    steps: [dismantle-furniture]
+    steps:
+      - it: Togli la pianta dal vaso.
+        en: Take the plant out of its pot.
     basis:
       principle: hard-plastic-object

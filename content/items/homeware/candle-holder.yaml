@@ -2,8 +2,8 @@ name:
   it: Portacandele
   en: Candle holder
 synonyms:
-  it: [candeliere, candelabro]
-  en: [candlestick, candelabra]
+  it: [candeliere]
+  en: [candlestick]
 keywords:
   it: [lanterna]
   en: [lantern]
@@ -24,6 +24,9 @@ cases:
       it: In legno o metallo
       en: Wood or metal
     qualifiers: [wood, metal]
+    keywords:
+      it: [candelabro]
+      en: [candelabra]
     streamId: bulky
     steps: [donate]
     basis:

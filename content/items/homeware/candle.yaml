@@ -5,8 +5,8 @@ synonyms:
   it: [moccolo, candela profumata]
   en: [candle stub, scented candle]
 keywords:
-  it: [cera, cero, cera di candela, paraffina, candela alla citronella, stoppino]
-  en: [wax, candle wax, paraffin wax, beeswax, citronella candle, wick]
+  it: [cera, cero, cera di candela, paraffina, candela alla citronella, stoppino, ceralacca]
+  en: [wax, candle wax, paraffin wax, beeswax, citronella candle, wick, sealing wax]
 frequency: 2
 cases:
   - when:

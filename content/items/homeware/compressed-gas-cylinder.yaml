@@ -14,5 +14,5 @@ cases:
       - it: Tienila in un luogo fresco e aerato.
         en: Keep it somewhere cool and ventilated.
     basis:
-      source: ministry-gas
+      principle: pressurised-gas
 warnings: [never-pierce]

@@ -14,7 +14,7 @@ cases:
       - it: Lascia la sicura e non scaricarlo.
         en: Leave the pin in and do not discharge it.
       - it: I centri di raccolta possono ritirare quelli domestici, ma non sappiamo se quelli AMA lo fanno.
-        en: Collection centres may take household ones, but we do not know whether those of AMA do.
+        en: Collection centres may take household ones, but we do not know whether AMA’s do.
     basis:
       source: ministry-gas
 warnings: [never-pierce]

@@ -7,7 +7,7 @@ synonyms:
 frequency: 1
 cases:
   - streamId: residual
-    steps: [metal-not-packaging]
+    steps: [object-not-packaging]
     basis:
       principle: no-separate-collection
 warnings:

@@ -7,23 +7,25 @@ synonyms:
 frequency: 1
 cases:
   - when:
-      it: Una o poche
-      en: One or a few
-    qualifiers: [small]
+      it: Di solo metallo
+      en: Plain metal
+    qualifiers: [metal, manual]
     streamId: residual
     steps:
       - it: Togli le targhette con l'indirizzo.
         en: Remove any tag that shows your address.
+      - many-pieces-to-centre
     basis:
       principle: no-separate-collection
   - when:
-      it: Molte
-      en: Many
-    qualifiers: [large]
-    streamId: bulky
-    steps:
-      - it: Togli le targhette con l'indirizzo.
-        en: Remove any tag that shows your address.
+      it: Con telecomando o chip
+      en: With a remote or chip
+    qualifiers: [electric]
+    keywords:
+      it: [chiave dell'auto, chiave della macchina, chiave elettronica, chiave auto con telecomando]
+      en: [car key, electronic key, key fob, car key fob]
+    streamId: electricals
+    steps: [remove-batteries, small-device-take-back]
     basis:
-      principle: wood-metal-object
+      principle: electrical
 warnings: [not-packaging]

@@ -10,24 +10,16 @@ keywords:
 frequency: 1
 cases:
   - when:
-      it: In vetro o ceramica
-      en: Glass or ceramic
-    qualifiers: [glass, ceramic, crystal]
+      it: Di vetro, ceramica o plastica
+      en: Glass, ceramic or plastic
+    qualifiers: [glass, ceramic, crystal, plastic]
     streamId: residual
-    steps: [not-glass, wrap-sharp, many-pieces-to-centre]
+    steps: [wrap-if-shattered, many-pieces-to-centre]
     basis:
-      principle: other-glass-ceramics
+      principle: no-separate-collection
   - when:
-      it: In plastica o resina
-      en: Plastic or resin
-    qualifiers: [plastic]
-    streamId: residual
-    steps: [object-not-packaging]
-    basis:
-      principle: plastic-object
-  - when:
-      it: In legno o metallo
-      en: Wood or metal
+      it: Di metallo o legno
+      en: Metal or wood
     qualifiers: [wood, metal]
     streamId: bulky
     steps: [donate]
@@ -41,3 +33,4 @@ cases:
     steps: [remove-batteries, small-device-take-back]
     basis:
       principle: electrical
+warnings: [not-glass]

@@ -27,4 +27,15 @@ cases:
     steps: [protect-glass-panels]
     basis:
       principle: wood-metal-object
+  - when:
+      it: Digitale
+      en: Digital
+    qualifiers: [electric]
+    keywords:
+      it: [cornice digitale]
+      en: [digital photo frame]
+    streamId: electricals
+    steps: [erase-data, remove-batteries]
+    basis:
+      principle: electrical
 warnings: [not-glass]

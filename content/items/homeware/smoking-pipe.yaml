@@ -11,7 +11,7 @@ frequency: 1
 cases:
   - streamId: residual
     steps:
-      - it: Svuota la cenere, quando è fredda.
-        en: Knock out the ash once it is cold.
+      - it: Svuota tabacco e cenere fredda.
+        en: Empty out any tobacco and cold ash.
     basis:
       principle: no-separate-collection

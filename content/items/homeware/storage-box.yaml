@@ -3,10 +3,10 @@ name:
   en: Storage box
 synonyms:
   it: [scatola portaoggetti, organizer]
-  en: [storage bin, plastic tote]
+  en: [storage bin]
 keywords:
-  it: [scatola per armadio, contenitore sottoletto]
-  en: [underbed box]
+  it: [scatola per armadio]
+  en: []
 frequency: 1
 cases:
   - when:
@@ -21,6 +21,9 @@ cases:
       it: Grande, in plastica dura
       en: Large, hard plastic
     qualifiers: [large]
+    keywords:
+      it: [contenitore sottoletto]
+      en: [underbed box, plastic tote]
     streamId: bulky
     steps: [empty]
     basis:

@@ -11,7 +11,7 @@ frequency: 2
 cases:
   - streamId: residual
     steps:
-      - it: Controlla che sia spento.
-        en: Check that it is out.
+      - it: Se è stato acceso, spegnilo del tutto.
+        en: If it was lit, put it out completely.
     basis:
       principle: no-separate-collection

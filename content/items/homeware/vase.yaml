@@ -10,29 +10,22 @@ keywords:
 frequency: 1
 cases:
   - when:
-      it: In vetro o ceramica
-      en: Glass or ceramic
-    qualifiers: [glass, ceramic, crystal]
+      it: Di vetro, ceramica o plastica
+      en: Glass, ceramic or plastic
+    qualifiers: [glass, ceramic, crystal, plastic]
     keywords:
       it: [vaso di cristallo, vaso di porcellana]
       en: [glass vase]
     streamId: residual
-    steps: [not-glass, wrap-sharp, many-pieces-to-centre]
+    steps: [wrap-if-shattered, many-pieces-to-centre]
     basis:
-      principle: other-glass-ceramics
+      principle: no-separate-collection
   - when:
-      it: In plastica
-      en: Plastic
-    qualifiers: [plastic]
-    streamId: residual
-    steps: [object-not-packaging]
-    basis:
-      principle: plastic-object
-  - when:
-      it: In legno o metallo
-      en: Wood or metal
+      it: Di metallo o legno
+      en: Metal or wood
     qualifiers: [wood, metal]
     streamId: bulky
     steps: [donate]
     basis:
       principle: wood-metal-object
+warnings: [not-glass]

@@ -25,3 +25,14 @@ cases:
     steps: [remove-nails-screws, donate]
     basis:
       principle: wood-metal-object
+  - when:
+      it: Con luci o pile
+      en: With lights or batteries
+    qualifiers: [electric]
+    keywords:
+      it: [decorazione luminosa da parete]
+      en: [light-up wall sign]
+    streamId: electricals
+    steps: [remove-batteries, small-device-take-back]
+    basis:
+      principle: electrical

@@ -10,33 +10,17 @@ keywords:
 frequency: 1
 cases:
   - when:
-      it: Di vetro o ceramica
-      en: Glass or ceramic
-    qualifiers: [glass, crystal, ceramic]
+      it: Di vetro, ceramica o plastica
+      en: Glass, ceramic or plastic
+    qualifiers: [glass, crystal, ceramic, plastic]
     streamId: residual
     steps: [wrap-if-shattered]
     basis:
-      principle: other-glass-ceramics
+      principle: no-separate-collection
   - when:
-      it: Di plastica
-      en: Plastic
-    qualifiers: [plastic]
-    streamId: residual
-    steps: [remove-food]
-    basis:
-      principle: plastic-object
-  - when:
-      it: Di metallo
-      en: Metal
-    qualifiers: [metal]
-    streamId: bulky
-    steps: [remove-food]
-    basis:
-      principle: wood-metal-object
-  - when:
-      it: Di legno
-      en: Wood
-    qualifiers: [wood]
+      it: Di metallo o legno
+      en: Metal or wood
+    qualifiers: [metal, wood]
     streamId: bulky
     steps: [remove-food]
     basis:

@@ -7,17 +7,9 @@ synonyms:
 frequency: 1
 cases:
   - when:
-      it: Di legno
-      en: Wood
-    qualifiers: [wood]
-    streamId: bulky
-    steps: [shake-out-crumbs]
-    basis:
-      principle: wood-metal-object
-  - when:
-      it: Di metallo
-      en: Metal
-    qualifiers: [metal]
+      it: Di metallo o legno
+      en: Metal or wood
+    qualifiers: [wood, metal]
     streamId: bulky
     steps: [shake-out-crumbs]
     basis:

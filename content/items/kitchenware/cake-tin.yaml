@@ -18,22 +18,14 @@ cases:
     basis:
       principle: wood-metal-object
   - when:
-      it: Di plastica o silicone
-      en: Plastic or silicone
-    qualifiers: [plastic, rubber]
+      it: Di silicone, vetro o ceramica
+      en: Silicone, glass or ceramic
+    qualifiers: [plastic, rubber, glass, crystal, ceramic]
     keywords:
       it: [stampo in silicone]
       en: [silicone bakeware]
     streamId: residual
-    steps: [remove-food]
+    steps: [remove-food, wrap-if-shattered]
     basis:
-      principle: plastic-object
-  - when:
-      it: Di vetro o ceramica
-      en: Glass or ceramic
-    qualifiers: [glass, crystal, ceramic]
-    streamId: residual
-    steps: [wrap-if-shattered]
-    basis:
-      principle: other-glass-ceramics
+      principle: no-separate-collection
 warnings: [not-packaging]

@@ -7,21 +7,13 @@ synonyms:
 frequency: 1
 cases:
   - when:
-      it: Di plastica
-      en: Plastic
-    qualifiers: [plastic]
+      it: Di plastica, vetro o ceramica
+      en: Plastic, glass or ceramic
+    qualifiers: [plastic, glass, crystal, ceramic]
     streamId: residual
-    steps: [remove-food]
+    steps: [remove-food, wrap-if-shattered]
     basis:
-      principle: plastic-object
-  - when:
-      it: Di vetro o ceramica
-      en: Glass or ceramic
-    qualifiers: [glass, crystal, ceramic]
-    streamId: residual
-    steps: [wrap-if-shattered]
-    basis:
-      principle: other-glass-ceramics
+      principle: no-separate-collection
   - when:
       it: Di metallo
       en: Metal

@@ -22,8 +22,6 @@ cases:
       it: [sottobirra]
       en: [beer mat]
     streamId: paper
-    steps:
-      - it: Controlla che sia pulito e asciutto.
-        en: Check that it is clean and dry.
+    steps: [clean-dry-paper]
     basis:
       principle: clean-paper

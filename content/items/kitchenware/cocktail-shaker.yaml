@@ -4,9 +4,6 @@ name:
 synonyms:
   it: [shaker]
   en: [drink shaker]
-keywords:
-  it: [shaker per proteine]
-  en: [protein shaker]
 frequency: 1
 cases:
   - when:
@@ -21,6 +18,9 @@ cases:
       it: Di plastica
       en: Plastic
     qualifiers: [plastic]
+    keywords:
+      it: [shaker per proteine]
+      en: [protein shaker]
     streamId: residual
     steps: [empty]
     basis:

@@ -21,6 +21,9 @@ cases:
       it: A pile o a corrente
       en: Battery or mains powered
     qualifiers: [electric]
+    keywords:
+      it: [cavatappi elettrico]
+      en: [electric corkscrew]
     streamId: electricals
     steps: [remove-batteries, small-device-take-back]
     basis:

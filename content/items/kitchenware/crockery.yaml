@@ -18,8 +18,9 @@ cases:
     basis:
       source: coreve
   - when:
-      it: In grande quantità
-      en: A large amount
+      it: Un servizio intero
+      en: A whole set
+    qualifiers: [large]
     keywords:
       it: [servizio di piatti]
       en: [dinner service]

@@ -7,9 +7,9 @@ synonyms:
 frequency: 1
 cases:
   - when:
-      it: Di metallo
-      en: Metal
-    qualifiers: [metal]
+      it: Di metallo o legno
+      en: Metal or wood
+    qualifiers: [metal, wood]
     streamId: bulky
     steps: [drain]
     basis:
@@ -22,12 +22,4 @@ cases:
     steps: [drain]
     basis:
       principle: plastic-object
-  - when:
-      it: Di legno
-      en: Wood
-    qualifiers: [wood]
-    streamId: bulky
-    steps: [drain]
-    basis:
-      principle: wood-metal-object
 warnings: [not-packaging]

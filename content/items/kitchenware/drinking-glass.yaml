@@ -9,19 +9,8 @@ keywords:
   en: [glassware, pint glass, shot glass, champagne flute, stemware]
 frequency: 2
 cases:
-  - when:
-      it: Pochi pezzi
-      en: A few pieces
-    qualifiers: [small]
-    streamId: residual
-    steps: [wrap-if-shattered]
+  - streamId: residual
+    steps: [wrap-if-shattered, many-pieces-to-centre]
     basis:
       source: coreve
-  - when:
-      it: In grande quantità
-      en: A large amount
-    streamId: bulky
-    steps: [box-crockery, check-centre]
-    basis:
-      principle: other-glass-ceramics
 warnings: [not-glass]

@@ -6,19 +6,8 @@ synonyms:
   en: [demitasse]
 frequency: 2
 cases:
-  - when:
-      it: Pochi pezzi
-      en: A few pieces
-    qualifiers: [small]
-    streamId: residual
-    steps: [wrap-if-shattered]
+  - streamId: residual
+    steps: [wrap-if-shattered, many-pieces-to-centre]
     basis:
       source: coreve
-  - when:
-      it: In grande quantità
-      en: A large amount
-    streamId: rubble
-    steps: [box-crockery]
-    basis:
-      principle: other-glass-ceramics
 warnings: [not-glass]

@@ -10,7 +10,7 @@ keywords:
 frequency: 1
 cases:
   - streamId: residual
-    steps: [wrap-if-shattered]
+    steps: [wrap-if-shattered, many-pieces-to-centre]
     basis:
       source: coreve
 warnings: [not-glass]

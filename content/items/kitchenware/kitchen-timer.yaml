@@ -19,8 +19,6 @@ cases:
       en: Wind-up
     qualifiers: [manual]
     streamId: residual
-    steps:
-      - it: Controlla che non abbia una pila.
-        en: Check that it has no battery.
+    steps: [confirm-mechanical]
     basis:
       principle: no-separate-collection

@@ -10,37 +10,21 @@ keywords:
 frequency: 2
 cases:
   - when:
-      it: Di plastica o silicone
-      en: Plastic or silicone
-    qualifiers: [plastic, rubber]
-    streamId: residual
-    steps: [remove-food]
-    basis:
-      principle: plastic-object
-  - when:
-      it: Di metallo
-      en: Metal
-    qualifiers: [metal]
-    streamId: bulky
-    steps: [wipe-off-grease]
-    basis:
-      principle: wood-metal-object
-  - when:
-      it: Di legno
-      en: Wood
-    qualifiers: [wood]
-    streamId: bulky
-    steps: [remove-food]
-    basis:
-      principle: wood-metal-object
-  - when:
-      it: Tascabile, di ogni materiale
-      en: Pocket-size, any material
-    qualifiers: [small]
+      it: Di plastica o tascabile
+      en: Plastic or pocket-size
+    qualifiers: [plastic, rubber, small]
     streamId: residual
     steps: [remove-food]
     basis:
       principle: no-separate-collection
+  - when:
+      it: Di metallo o legno
+      en: Metal or wood
+    qualifiers: [metal, wood]
+    streamId: bulky
+    steps: [wipe-off-grease]
+    basis:
+      principle: wood-metal-object
   - when:
       it: A pile o a corrente
       en: Battery or mains powered

@@ -2,11 +2,11 @@ name:
   it: Portapranzo
   en: Lunch box
 synonyms:
-  it: [portavivande, gavetta]
+  it: [portavivande]
   en: [lunchbox, bento box]
 keywords:
   it: [schiscetta, portamerenda]
-  en: [mess tin]
+  en: []
 frequency: 1
 cases:
   - when:
@@ -21,6 +21,9 @@ cases:
       it: Di metallo
       en: Metal
     qualifiers: [metal]
+    keywords:
+      it: [gavetta]
+      en: [mess tin]
     streamId: bulky
     steps: [remove-food]
     basis:

@@ -6,20 +6,8 @@ synonyms:
   en: [measuring cup, measuring spoons]
 frequency: 1
 cases:
-  - when:
-      it: Di plastica
-      en: Plastic
-    qualifiers: [plastic]
-    streamId: residual
-    steps: [empty]
+  - streamId: residual
+    steps: [empty, wrap-if-shattered]
     basis:
-      principle: plastic-object
-  - when:
-      it: Di vetro o ceramica
-      en: Glass or ceramic
-    qualifiers: [glass, crystal, ceramic]
-    streamId: residual
-    steps: [wrap-if-shattered]
-    basis:
-      principle: other-glass-ceramics
+      principle: no-separate-collection
 warnings: [not-packaging, not-glass]

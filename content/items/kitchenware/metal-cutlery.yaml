@@ -5,7 +5,7 @@ synonyms:
   it: [posate, forchetta, cucchiaio]
   en: [cutlery, fork, spoon]
 keywords:
-  it: [cucchiaino, posate di acciaio, posateria, argenteria]
+  it: [cucchiaino, posate di acciaio]
   en: [teaspoon, silverware, flatware]
 frequency: 2
 cases:
@@ -22,7 +22,7 @@ cases:
       en: A whole set
     qualifiers: [large]
     keywords:
-      it: [servizio di posate]
+      it: [servizio di posate, posateria, argenteria]
       en: [cutlery set]
     streamId: bulky
     steps:

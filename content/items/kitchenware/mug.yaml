@@ -10,21 +10,13 @@ keywords:
 frequency: 2
 cases:
   - when:
-      it: Di vetro o ceramica
-      en: Glass or ceramic
-    qualifiers: [glass, crystal, ceramic]
+      it: Di vetro, ceramica o plastica
+      en: Glass, ceramic or plastic
+    qualifiers: [glass, crystal, ceramic, plastic]
     streamId: residual
     steps: [wrap-if-shattered]
     basis:
-      principle: other-glass-ceramics
-  - when:
-      it: Di plastica
-      en: Plastic
-    qualifiers: [plastic]
-    streamId: residual
-    steps: [empty]
-    basis:
-      principle: plastic-object
+      principle: no-separate-collection
   - when:
       it: Di metallo
       en: Metal

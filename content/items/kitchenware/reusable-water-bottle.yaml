@@ -3,7 +3,7 @@ name:
   en: Reusable water bottle
 synonyms:
   it: [bottiglia riutilizzabile]
-  en: [sports bottle, canteen]
+  en: [canteen]
 keywords:
   it: [fiaschetta]
   en: [hip flask]
@@ -18,19 +18,14 @@ cases:
     basis:
       principle: wood-metal-object
   - when:
-      it: Di plastica
-      en: Plastic
-    qualifiers: [plastic]
+      it: Di plastica o vetro
+      en: Plastic or glass
+    qualifiers: [plastic, glass]
+    keywords:
+      it: []
+      en: [sports bottle]
     streamId: residual
-    steps: [empty]
+    steps: [empty, wrap-if-shattered]
     basis:
-      principle: plastic-object
-  - when:
-      it: Di vetro
-      en: Glass
-    qualifiers: [glass]
-    streamId: residual
-    steps: [wrap-if-shattered]
-    basis:
-      principle: other-glass-ceramics
-warnings: [not-packaging]
+      principle: no-separate-collection
+warnings: [not-packaging, not-glass]

@@ -10,35 +10,19 @@ keywords:
 frequency: 1
 cases:
   - when:
-      it: Di plastica
-      en: Plastic
-    qualifiers: [plastic]
+      it: Di plastica, vetro o ceramica
+      en: Plastic, glass or ceramic
+    qualifiers: [plastic, glass, crystal, ceramic]
     streamId: residual
-    steps: [remove-food]
+    steps: [remove-food, wrap-if-shattered]
     basis:
-      principle: plastic-object
+      principle: no-separate-collection
   - when:
-      it: Di metallo
-      en: Metal
-    qualifiers: [metal]
+      it: Di metallo o legno
+      en: Metal or wood
+    qualifiers: [metal, wood]
     streamId: bulky
     steps: [remove-food]
     basis:
       principle: wood-metal-object
-  - when:
-      it: Di legno
-      en: Wood
-    qualifiers: [wood]
-    streamId: bulky
-    steps: [remove-food]
-    basis:
-      principle: wood-metal-object
-  - when:
-      it: Di vetro o ceramica
-      en: Glass or ceramic
-    qualifiers: [glass, crystal, ceramic]
-    streamId: residual
-    steps: [wrap-if-shattered]
-    basis:
-      principle: other-glass-ceramics
 warnings: [not-packaging]

@@ -7,22 +7,14 @@ synonyms:
 frequency: 1
 cases:
   - when:
-      it: Di metallo
-      en: Metal
-    qualifiers: [metal]
-    streamId: bulky
-    steps: [wipe-off-grease]
-    basis:
-      principle: wood-metal-object
-  - when:
-      it: Di legno
-      en: Wood
-    qualifiers: [wood]
+      it: Di metallo o legno
+      en: Metal or wood
+    qualifiers: [metal, wood]
     keywords:
       it: [vaporiera di bambù]
       en: [bamboo steamer]
     streamId: bulky
-    steps: [remove-food]
+    steps: [wipe-off-grease]
     basis:
       principle: wood-metal-object
   - when:

@@ -21,6 +21,9 @@ cases:
       it: A pile o a corrente
       en: Battery or mains powered
     qualifiers: [electric]
+    keywords:
+      it: [apriscatole elettrico]
+      en: [electric tin opener, electric can opener]
     streamId: electricals
     steps: [remove-batteries, small-device-take-back]
     basis:

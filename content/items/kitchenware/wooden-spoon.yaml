@@ -9,19 +9,7 @@ keywords:
   en: [honey dipper]
 frequency: 2
 cases:
-  - when:
-      it: Uno o due, piccoli
-      en: One or two small ones
-    qualifiers: [small]
-    streamId: residual
-    steps: [remove-food]
+  - streamId: residual
+    steps: [remove-food, many-pieces-to-centre]
     basis:
       principle: no-separate-collection
-  - when:
-      it: Grandi o numerosi
-      en: Large, or several
-    qualifiers: [large]
-    streamId: bulky
-    steps: [remove-food]
-    basis:
-      principle: wood-metal-object

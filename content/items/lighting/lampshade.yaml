@@ -7,26 +7,19 @@ synonyms:
 frequency: 1
 cases:
   - when:
-      it: In stoffa, carta o plastica
-      en: Fabric, paper or plastic
-    qualifiers: [fabric, paper, plastic]
-    streamId: residual
-    steps:
-      - it: Staccalo dal portalampada.
-        en: Take it off the lamp holder.
-    basis:
-      principle: no-separate-collection
-  - when:
-      it: In vetro o ceramica
-      en: Glass or ceramic
-    qualifiers: [glass, ceramic, crystal]
+      it: Piccolo, non di metallo
+      en: Small, not metal
+    qualifiers: [fabric, paper, plastic, glass, ceramic, crystal, small]
     keywords:
       it: [boccia del lampadario]
       en: [light globe]
     streamId: residual
-    steps: [wrap-sharp, not-glass]
+    steps:
+      - it: Staccalo dal portalampada.
+        en: Take it off the lamp holder.
+      - wrap-if-shattered
     basis:
-      principle: other-glass-ceramics
+      principle: no-separate-collection
   - when:
       it: Grande o in metallo
       en: Large or metal
@@ -37,3 +30,4 @@ cases:
         en: Take it off the lamp holder.
     basis:
       principle: bulky-object
+warnings: [not-glass]

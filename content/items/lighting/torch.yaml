@@ -5,8 +5,8 @@ synonyms:
   it: [torcia, lampada frontale]
   en: [flashlight, head torch]
 keywords:
-  it: [torcia tascabile, lanterna a pile, torcia a dinamo, luce da lettura]
-  en: [headlamp, battery lantern, penlight, book light]
+  it: [torcia tascabile, lanterna a pile, torcia a dinamo, luce da lettura, lanterna LED]
+  en: [headlamp, battery lantern, penlight, book light, LED lantern]
 frequency: 1
 cases:
   - streamId: electricals

@@ -13,6 +13,9 @@ cases:
       it: Imballaggio vuoto o foglio
       en: Empty packaging or foil
     qualifiers: [empty]
+    keywords:
+      it: [bottiglia di alluminio]
+      en: [aluminium bottle]
     streamId: plastic-metal
     steps: [empty]
     basis:
@@ -28,11 +31,4 @@ cases:
     steps: [remove-other-materials]
     basis:
       principle: wood-metal-object
-  - when:
-      it: Pezzetto tascabile
-      en: Pocket-size piece
-    qualifiers: [small]
-    streamId: residual
-    steps: [wrap-sharp]
-    basis:
-      principle: no-separate-collection
+warnings: [offcut-is-residual]

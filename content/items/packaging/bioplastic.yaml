@@ -13,6 +13,9 @@ cases:
       it: Con marchio compostabile
       en: Certified compostable
     qualifiers: [compostable]
+    keywords:
+      it: [pellicola compostabile, bottiglia compostabile]
+      en: [compostable cling film, compostable bottle]
     streamId: organic
     steps: [check-compostable-mark]
     basis:

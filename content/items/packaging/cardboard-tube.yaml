@@ -5,13 +5,14 @@ synonyms:
   it: [anima di cartone, rotolo di cartone]
   en: [mailing tube, cardboard core]
 keywords:
-  it: [tubo per spedizioni]
-  en: [poster tube]
-frequency: 2
+  it: [tubo per spedizioni, Tubo della carta da cucina, anima dello Scottex, rotolo interno della pellicola]
+  en: [poster tube, Kitchen roll tube, paper towel tube, paper towel core, foil roll core]
+frequency: 3
 cases:
   - streamId: paper
     steps:
-      - it: Togli i tappi di plastica e schiaccia.
-        en: Take off plastic end caps and flatten it.
+      - flatten
+      - it: Se ha tappi di plastica, toglili.
+        en: Take off any plastic end caps.
     basis:
       principle: clean-paper

@@ -5,8 +5,8 @@ synonyms:
   it: [ceramica, porcellana, cocci]
   en: [ceramic, porcelain, pottery]
 keywords:
-  it: [terracotta, maiolica, gres, terraglia]
-  en: [china, earthenware, stoneware, terracotta]
+  it: [terracotta, maiolica, gres, terraglia, umidificatore per termosifone]
+  en: [china, earthenware, stoneware, terracotta, radiator humidifier]
 frequency: 2
 cases:
   - when:

@@ -5,7 +5,7 @@ synonyms:
   it: [flacone di plastica, flaconcino]
   en: [plastic jug, HDPE bottle]
 keywords:
-  it: [boccetta, erogatore, dispenser]
+  it: [erogatore, dispenser]
   en: [dispenser]
 frequency: 3
 cases:
@@ -21,6 +21,9 @@ cases:
       it: Di vetro, vuoto
       en: Glass, empty
     qualifiers: [glass]
+    keywords:
+      it: [boccetta]
+      en: []
     streamId: glass
     steps: [empty-uncap]
     basis:
@@ -28,6 +31,7 @@ cases:
   - when:
       it: Con residui pericolosi
       en: With hazardous product left
+    qualifiers: [full]
     streamId: hazardous
     steps: [keep-closed]
     basis:

@@ -10,6 +10,14 @@ keywords:
 frequency: 2
 cases:
   - when:
+      it: Oggetto voluminoso
+      en: Bulky object
+    qualifiers: [large]
+    streamId: bulky
+    steps: [remove-other-materials]
+    basis:
+      source: weekend-february-2026
+  - when:
       it: Entra nel sacchetto
       en: Fits in a bin bag
     qualifiers: [small]
@@ -17,12 +25,4 @@ cases:
     steps: [remove-other-materials]
     basis:
       principle: plastic-object
-  - when:
-      it: Non entra nel sacchetto
-      en: Too big for a bag
-    qualifiers: [large]
-    streamId: bulky
-    steps: [remove-other-materials]
-    basis:
-      source: weekend-february-2026
 warnings: [not-packaging]

@@ -20,19 +20,11 @@ cases:
     basis:
       source: glass-campaign-2023
   - when:
-      it: Di metallo
-      en: Metal
-    qualifiers: [metal]
+      it: Di metallo o plastica
+      en: Metal or plastic
+    qualifiers: [metal, plastic]
     streamId: plastic-metal
-    steps: [empty]
-    basis:
-      source: ama-packaging
-  - when:
-      it: Di plastica
-      en: Plastic
-    qualifiers: [plastic]
-    streamId: plastic-metal
-    steps: [empty-rinse-squash]
+    steps: [empty-rinse]
     basis:
       source: ama-packaging
   - when:
@@ -46,6 +38,9 @@ cases:
   - when:
       it: Con residui pericolosi
       en: With hazardous product left
+    keywords:
+      it: [barattolo con residui pericolosi]
+      en: [jar with hazardous residue]
     streamId: hazardous
     steps: [keep-closed]
     basis:

@@ -10,26 +10,29 @@ keywords:
 frequency: 1
 cases:
   - when:
-      it: Imballaggio vuoto e pulito
-      en: Empty, clean packaging
+      it: Vuota, non di carburante
+      en: Empty, not used for fuel
     qualifiers: [empty, clean]
     streamId: plastic-metal
     steps: [empty-rinse]
     basis:
       principle: plastic-packaging
   - when:
-      it: Con residui pericolosi
-      en: With hazardous product left
+      it: Con residui chimici o di carburante
+      en: With chemical or fuel residue
     qualifiers: [full, dirty]
     streamId: hazardous
     steps: [keep-closed]
     basis:
       principle: paint-solvents
   - when:
-      it: Non entra nel sacchetto
-      en: Too big for a bag
+      it: Grande, vuota e pulita
+      en: Large, empty and clean
     qualifiers: [large]
     streamId: bulky
     steps: [empty]
     basis:
       principle: hard-plastic-object
+warnings:
+  - it: "Non sciacquare una tanica di carburante: è un rifiuto pericoloso anche da vuota."
+    en: "Do not rinse a fuel can: it is hazardous waste even when empty."

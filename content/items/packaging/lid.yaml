@@ -30,10 +30,3 @@ cases:
     steps: [wrap-if-shattered]
     basis:
       principle: other-glass-ceramics
-  - when:
-      it: Di una pentola, in metallo
-      en: Metal, from a pan
-    streamId: bulky
-    steps: [wipe-off-grease]
-    basis:
-      principle: wood-metal-object

@@ -5,14 +5,17 @@ synonyms:
   it: [rottami metallici, oggetti di metallo]
   en: [scrap metal, metal objects]
 keywords:
-  it: [ottone, bronzo, zinco, peltro, stagno, piombo]
-  en: [brass, bronze, zinc, pewter, scrap lead]
+  it: [ottone, bronzo, zinco, peltro, stagno]
+  en: [brass, bronze, zinc, pewter]
 frequency: 2
 cases:
   - when:
       it: Oggetto o rottame
       en: Object or scrap
     qualifiers: [large]
+    keywords:
+      it: [piombo]
+      en: [scrap lead]
     streamId: bulky
     steps: [remove-other-materials, wrap-sharp]
     basis:
@@ -28,11 +31,3 @@ cases:
     steps: [empty]
     basis:
       source: ama-packaging
-  - when:
-      it: Pezzetto tascabile
-      en: Pocket-size piece
-    qualifiers: [small]
-    streamId: residual
-    steps: [wrap-sharp]
-    basis:
-      principle: no-separate-collection

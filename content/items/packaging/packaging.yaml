@@ -60,6 +60,9 @@ cases:
   - when:
       it: Con residui pericolosi
       en: With hazardous product left
+    keywords:
+      it: [contenitore con residui pericolosi]
+      en: [container with hazardous residue]
     streamId: hazardous
     steps: [keep-closed]
     basis:

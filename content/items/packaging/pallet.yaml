@@ -7,9 +7,7 @@ synonyms:
 frequency: 1
 cases:
   - streamId: bulky
-    steps:
-      - it: Ribatti i chiodi che sporgono.
-        en: Hammer down any protruding nails.
+    steps: [hammer-down-nails]
     homePickup: true
     basis:
       principle: wood-metal-object

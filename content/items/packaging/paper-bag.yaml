@@ -28,8 +28,8 @@ cases:
     basis:
       principle: food-soiled-paper
   - when:
-      it: Carta plastificata o oleata
-      en: Coated or greaseproof paper
+      it: Carta oleata o plastificata
+      en: Greaseproof or coated paper
     qualifiers: [coated]
     streamId: residual
     steps: [empty]

@@ -28,6 +28,9 @@ cases:
       it: Sporca di altro o bagnata
       en: Otherwise soiled, or wet
     qualifiers: [dirty]
+    keywords:
+      it: [giornale sporco]
+      en: [dirty newspaper, soiled newspaper]
     streamId: residual
     steps:
       - it: Separala dalla carta pulita.
@@ -37,8 +40,8 @@ cases:
     basis:
       principle: unrecyclable-paper
   - when:
-      it: Carta plastificata o oleata
-      en: Coated or greaseproof paper
+      it: Carta oleata o plastificata
+      en: Greaseproof or coated paper
     qualifiers: [coated]
     streamId: residual
     steps:

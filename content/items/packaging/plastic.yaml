@@ -21,13 +21,16 @@ cases:
       it: Piccolo oggetto
       en: Small object
     qualifiers: [small]
+    keywords:
+      it: [striscione in PVC]
+      en: [vinyl banner]
     streamId: residual
     steps: [remove-other-materials]
     basis:
       principle: plastic-object
   - when:
-      it: Non entra nel sacchetto
-      en: Too big for a bag
+      it: Oggetto voluminoso
+      en: Bulky object
     qualifiers: [large]
     streamId: bulky
     steps: [remove-other-materials]

@@ -11,16 +11,13 @@ cases:
       en: Empty
     qualifiers: [empty]
     streamId: plastic-metal
-    steps:
-      - it: Spremi fino in fondo.
-        en: Squeeze it right out.
-      - it: Vale sia per la plastica sia per l’alluminio.
-        en: This applies to both plastic and aluminium.
+    steps: [squeeze-out-fully, plastic-or-aluminium]
     basis:
       principle: plastic-packaging
   - when:
       it: Con residui pericolosi
       en: With hazardous product left
+    qualifiers: [full]
     streamId: hazardous
     steps: [keep-closed]
     basis:

@@ -2,8 +2,8 @@ name:
   it: Acciaio
   en: Steel
 synonyms:
-  it: [acciaio zincato]
-  en: [galvanised steel]
+  it: []
+  en: []
 frequency: 2
 cases:
   - when:
@@ -22,17 +22,10 @@ cases:
       en: Object or scrap
     qualifiers: [large]
     keywords:
-      it: [acciaio inox]
-      en: [stainless steel]
+      it: [acciaio inox, acciaio zincato]
+      en: [stainless steel, galvanised steel]
     streamId: bulky
     steps: [remove-other-materials]
     basis:
       principle: wood-metal-object
-  - when:
-      it: Pezzetto tascabile
-      en: Pocket-size piece
-    qualifiers: [small]
-    streamId: residual
-    steps: [wrap-sharp]
-    basis:
-      principle: no-separate-collection
+warnings: [offcut-is-residual]

@@ -9,21 +9,10 @@ keywords:
   en: [banding]
 frequency: 1
 cases:
-  - when:
-      it: Di plastica
-      en: Plastic
-    qualifiers: [plastic]
-    streamId: plastic-metal
-    steps: [roll-up-tightly]
+  - streamId: plastic-metal
+    steps:
+      - roll-up-tightly
+      - it: "Quella di metallo va nello stesso contenitore: piegala con i guanti, perché taglia."
+        en: "A metal one goes in the same bin: fold it with gloves on, as it cuts."
     basis:
       principle: plastic-packaging
-  - when:
-      it: Di metallo
-      en: Metal
-    qualifiers: [metal]
-    streamId: plastic-metal
-    steps:
-      - it: "Piegala con i guanti: i bordi tagliano."
-        en: "Fold it with gloves on: the edges cut."
-    basis:
-      principle: steel-packaging

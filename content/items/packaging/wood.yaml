@@ -9,23 +9,9 @@ keywords:
   en: [painted wood, bamboo, wicker]
 frequency: 2
 cases:
-  - when:
-      it: Oggetto o asse
-      en: Object or board
-    qualifiers: [large]
-    streamId: bulky
-    steps:
-      - remove-other-materials
-      - it: Ribatti i chiodi che sporgono.
-        en: Hammer down any protruding nails.
+  - streamId: bulky
+    steps: [remove-other-materials, hammer-down-nails]
     homePickup: true
     basis:
       principle: wood-metal-object
-  - when:
-      it: Pezzetto tascabile
-      en: Pocket-size piece
-    qualifiers: [small]
-    streamId: residual
-    steps: [wrap-sharp]
-    basis:
-      principle: no-separate-collection
+warnings: [offcut-is-residual]

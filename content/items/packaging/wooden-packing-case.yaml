@@ -10,9 +10,7 @@ keywords:
 frequency: 1
 cases:
   - streamId: bulky
-    steps:
-      - it: Ribatti i chiodi che sporgono.
-        en: Hammer down any protruding nails.
+    steps: [hammer-down-nails]
     homePickup: true
     basis:
       principle: wood-metal-object

@@ -11,7 +11,7 @@ frequency: 1
 cases:
   - streamId: residual
     steps:
-      - it: Chiudi la polvere in un sacchetto.
-        en: Seal the dust in a bag.
+      - it: "Chiudi in un sacchetto: fa polvere."
+        en: "Close it in a bag: it sheds dust."
     basis:
       principle: no-separate-collection

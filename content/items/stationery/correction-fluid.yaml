@@ -18,22 +18,13 @@ cases:
     basis:
       principle: paint-solvents
   - when:
-      it: A nastro
-      en: Tape type
+      it: A nastro, finito o secco
+      en: Tape type, used up or dried
+    qualifiers: [empty]
     keywords:
       it: [correttore a nastro, bianchetto a nastro]
       en: [correction tape]
     streamId: residual
     steps: [object-not-packaging]
-    basis:
-      principle: no-separate-collection
-  - when:
-      it: Finito o del tutto secco
-      en: Used up or fully dried
-    qualifiers: [empty]
-    streamId: residual
-    steps:
-      - it: Richiudi con il suo tappo.
-        en: Put its cap back on.
     basis:
       principle: no-separate-collection

@@ -6,19 +6,8 @@ synonyms:
   en: []
 frequency: 1
 cases:
-  - when:
-      it: Semplice
-      en: Plain
-    qualifiers: [clean]
-    streamId: paper
+  - streamId: paper
     steps: [clean-dry-paper]
     basis:
       principle: clean-paper
-  - when:
-      it: Metallizzata o con glitter
-      en: Metallic or with glitter
-    qualifiers: [coated]
-    streamId: residual
-    steps: [not-paper]
-    basis:
-      principle: unrecyclable-paper
+warnings: [coated-is-residual]

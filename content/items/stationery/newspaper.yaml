@@ -9,19 +9,10 @@ keywords:
   en: [tabloid, daily paper]
 frequency: 3
 cases:
-  - when:
-      it: Pulito e asciutto
-      en: Clean and dry
-    qualifiers: [clean]
-    streamId: paper
+  - streamId: paper
     steps: [clean-dry-paper]
     basis:
       source: paginebianche-guide
-  - when:
-      it: Sporco di vernice o altro
-      en: Soiled by paint or dirt
-    qualifiers: [dirty]
-    streamId: residual
-    steps: [not-paper]
-    basis:
-      principle: unrecyclable-paper
+warnings:
+  - it: I fogli sporchi vanno nell'indifferenziato.
+    en: Soiled pages are residual waste.

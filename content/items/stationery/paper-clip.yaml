@@ -10,6 +10,6 @@ keywords:
 frequency: 2
 cases:
   - streamId: residual
-    steps: [metal-not-packaging]
+    steps: [object-not-packaging]
     basis:
       principle: no-separate-collection

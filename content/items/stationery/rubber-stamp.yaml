@@ -5,8 +5,8 @@ synonyms:
   it: []
   en: []
 keywords:
-  it: [tampone per timbri, datario, ceralacca]
-  en: [ink pad, date stamp, sealing wax]
+  it: [tampone per timbri, datario]
+  en: [ink pad, date stamp]
 frequency: 1
 cases:
   - streamId: residual

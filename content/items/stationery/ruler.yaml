@@ -9,19 +9,7 @@ keywords:
   en: [set square, protractor, stencil]
 frequency: 1
 cases:
-  - when:
-      it: In plastica o piccolo
-      en: Plastic or small
-    qualifiers: [plastic, small]
-    streamId: residual
-    steps: [object-not-packaging]
+  - streamId: residual
+    steps: [object-not-packaging, oversize-to-centre]
     basis:
-      principle: plastic-object
-  - when:
-      it: Lungo, in legno o metallo
-      en: Long, wood or metal
-    qualifiers: [wood, metal, large]
-    streamId: bulky
-    steps: [donate]
-    basis:
-      principle: wood-metal-object
+      principle: no-separate-collection

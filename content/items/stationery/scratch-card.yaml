@@ -14,4 +14,4 @@ cases:
       - it: "È carta trattata: non va con la carta."
         en: "It is treated paper: not for the paper bin."
     basis:
-      principle: unrecyclable-paper
+      principle: no-separate-collection

@@ -10,21 +10,13 @@ keywords:
 frequency: 1
 cases:
   - when:
-      it: Piccola o in plastica
-      en: Small or plastic
-    qualifiers: [small, plastic]
+      it: Manuale
+      en: Manual
+    qualifiers: [manual]
     streamId: residual
-    steps: [metal-not-packaging]
+    steps: [object-not-packaging]
     basis:
       principle: no-separate-collection
-  - when:
-      it: Grande, in metallo
-      en: Large, made of metal
-    qualifiers: [large, metal]
-    streamId: bulky
-    steps: [metal-not-packaging]
-    basis:
-      principle: wood-metal-object
   - when:
       it: A pile o con la spina
       en: Battery or mains powered

@@ -12,4 +12,4 @@ cases:
   - streamId: residual
     steps: [not-paper]
     basis:
-      principle: unrecyclable-paper
+      principle: no-separate-collection

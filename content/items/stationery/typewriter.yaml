@@ -31,3 +31,10 @@ cases:
       - unplug-wind-cable
     basis:
       principle: electrical
+parts:
+  - name:
+      it: Nastro inchiostrato
+      en: Ink ribbon
+    streamId: hazardous
+    basis:
+      principle: paint-solvents

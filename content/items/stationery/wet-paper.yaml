@@ -4,6 +4,9 @@ name:
 synonyms:
   it: [carta umida, carta ammuffita]
   en: [damp paper, mouldy paper]
+keywords:
+  it: [giornale bagnato]
+  en: [wet newspaper]
 frequency: 2
 cases:
   - streamId: residual
@@ -13,7 +16,7 @@ cases:
       - it: "Se è solo acqua, falla asciugare: da asciutta si ricicla."
         en: "If it is only water, let it dry: once dry it can be recycled."
     basis:
-      principle: unrecyclable-paper
+      principle: no-separate-collection
 warnings:
   - it: Tovaglioli e carta da cucina vanno nell'organico.
     en: Paper napkins and kitchen paper go in organic waste.

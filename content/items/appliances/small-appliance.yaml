@@ -1,13 +1,13 @@
 name:
-  it: Apriscatole elettrico
-  en: Electric tin opener
+  it: Piccoli elettrodomestici
+  en: Small appliances
 synonyms:
   it: []
-  en: [electric can opener]
+  en: [small electricals]
 keywords:
-  it: [cavatappi elettrico]
-  en: [electric corkscrew]
-frequency: 1
+  it: [piccoli RAEE]
+  en: []
+frequency: 2
 cases:
   - streamId: electricals
     steps: [remove-batteries, small-device-take-back]
