@@ -10,9 +10,6 @@ refit-cap:
 never-flush:
   it: Mai nel WC.
   en: Never flush it.
-no-need-to-dismantle:
-  it: Non serve separare i pezzi.
-  en: No need to take it apart.
 wring-out:
   it: Strizza bene.
   en: Wring it out.
@@ -38,8 +35,8 @@ return-if-on-loan:
   it: Se è in prestito, rendi a chi l'ha fornito.
   en: If it is on loan, return it to the supplier.
 fold-and-tie:
-  it: Chiudi e lega le parti mobili.
-  en: Fold it and tie any moving parts.
+  it: Ripiega e lega.
+  en: Fold it up and tie it.
 empty-pockets:
   it: Svuota le tasche.
   en: Empty the pockets.
@@ -59,11 +56,14 @@ flammable-product:
   it: 'È infiammabile: tieni lontano da fiamme e calore.'
   en: 'It is flammable: keep it away from flames and heat.'
 away-from-children-pets:
-  it: Tieni lontano da bambini e animali.
-  en: Keep it away from children and pets.
+  it: 'È nocivo: tieni lontano da bambini e animali.'
+  en: 'It is harmful: keep it away from children and pets.'
 too-big-for-clothes-bin:
   it: Se non entra nel cassonetto, non lasciarlo fuori.
   en: If it will not fit in the bin, do not leave it outside.
-empty-into-toilet:
-  it: Svuota il contenuto nel WC.
-  en: Empty the contents into the toilet.
+ruined-textile:
+  it: Ciò che è a pezzi, molto sporco o ammuffito va nell'indifferenziato.
+  en: Anything in pieces, badly soiled or mouldy is residual waste.
+leftover-is-residual:
+  it: Se resta prodotto che non userai, chiudi il contenitore e mettilo nell'indifferenziato.
+  en: If it holds product that you will not use, close it and put it in residual waste.

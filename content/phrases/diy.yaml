@@ -1,6 +1,3 @@
-only-empty-dry:
-  it: Solo se è del tutto vuoto e asciutto.
-  en: Only if it is completely empty and dry.
 hazard-symbol-doubt:
   it: 'Per i vuoti con simboli di pericolo non conosciamo una regola di AMA: nel dubbio trattali come pieni.'
   en: 'We know no AMA rule for empties with hazard symbols: if in doubt, treat them as full.'
@@ -10,9 +7,6 @@ keep-label:
 carry-upright:
   it: Trasporta il contenitore in piedi, dentro una bacinella.
   en: Carry the container upright, inside a tub.
-poisonous-product:
-  it: 'È tossico: tieni lontano da bambini e animali.'
-  en: 'It is toxic: keep it away from children and animals.'
 keep-tank-closed:
   it: Tieni chiuso il serbatoio.
   en: Keep the fuel tank closed.
@@ -40,9 +34,6 @@ tie-in-bundles:
 take-apart:
   it: Smonta quello che puoi.
   en: Take apart what you can.
-fold-up-and-tie:
-  it: Ripiega e lega.
-  en: Fold it up and tie it.
 deflate:
   it: Sgonfia del tutto.
   en: Let all the air out.
@@ -67,3 +58,21 @@ ask-about-quantity:
 tape-glass:
   it: Fissa il vetro con nastro e cartone.
   en: Secure the glass with tape and card.
+only-if-empty:
+  it: Solo se è del tutto vuoto, senza residui.
+  en: Only if completely empty, with no residue.
+remove-stones-plastic:
+  it: Togli sassi, plastica e legacci.
+  en: Pick out stones, plastic and ties.
+seal-in-tin:
+  it: Chiudi in un barattolo di metallo.
+  en: Seal it in a metal tin.
+dry-out:
+  it: Lascia asciugare del tutto.
+  en: Let it dry out completely.
+detach-battery-pack:
+  it: Stacca la batteria, se si estrae.
+  en: Take off the battery if it is removable.
+bulky-if-oversized:
+  it: Se non entra in un sacco, è un rifiuto ingombrante.
+  en: If it does not fit in a bin bag, it is bulky waste.

@@ -7,6 +7,6 @@ synonyms:
 frequency: 1
 cases:
   - streamId: residual
-    steps: [no-need-to-dismantle]
+    steps: [check-no-battery]
     basis:
       principle: no-separate-collection

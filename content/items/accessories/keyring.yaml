@@ -16,8 +16,8 @@ cases:
     basis:
       principle: no-separate-collection
   - when:
-      it: Con luce o suoni
-      en: With a light or sounds
+      it: Con luci o suoni
+      en: With lights or sounds
     qualifiers: [electric]
     keywords:
       it: [portachiavi con luce]

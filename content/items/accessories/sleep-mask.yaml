@@ -7,6 +7,6 @@ synonyms:
 frequency: 1
 cases:
   - streamId: residual
-    steps: [no-need-to-dismantle]
+    steps: [not-clothes-bin]
     basis:
       principle: no-separate-collection

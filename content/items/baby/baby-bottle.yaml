@@ -9,20 +9,8 @@ keywords:
   en: [sippy cup]
 frequency: 2
 cases:
-  - when:
-      it: Di plastica
-      en: Plastic
-    qualifiers: [plastic]
-    streamId: residual
-    steps: [empty]
+  - streamId: residual
+    steps: [empty, wrap-if-shattered]
     basis:
-      principle: plastic-object
-  - when:
-      it: Di vetro
-      en: Glass
-    qualifiers: [glass]
-    streamId: residual
-    steps: [wrap-sharp, not-glass]
-    basis:
-      principle: other-glass-ceramics
-warnings: [not-packaging]
+      principle: no-separate-collection
+warnings: [not-packaging, not-glass]

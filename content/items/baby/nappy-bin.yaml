@@ -9,19 +9,10 @@ keywords:
   en: [Diaper Genie]
 frequency: 1
 cases:
-  - when:
-      it: Non entra in un sacco
-      en: Too big for a bin bag
-    qualifiers: [large]
-    streamId: bulky
+  - streamId: bulky
     steps: [empty-rinse]
     basis:
       principle: hard-plastic-object
-  - when:
-      it: Entra in un sacco
-      en: Fits a bin bag
-    qualifiers: [small]
-    streamId: residual
-    steps: [empty-rinse]
-    basis:
-      principle: plastic-object
+warnings:
+  - it: Se entra in un sacco, può andare nell'indifferenziato.
+    en: If it fits in a bin bag, it can go in residual waste.

@@ -17,8 +17,8 @@ cases:
     basis:
       principle: plastic-object
   - when:
-      it: Con suoni o luci
-      en: With sounds or lights
+      it: Con luci o suoni
+      en: With lights or sounds
     qualifiers: [electric]
     keywords:
       it: [vasino musicale]

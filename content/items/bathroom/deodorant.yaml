@@ -5,47 +5,32 @@ synonyms:
   it: [deodorante stick, deodorante roll-on]
   en: [antiperspirant, deodorant stick, roll-on]
 keywords:
-  it: [antitraspirante]
-  en: []
+  it: [antitraspirante, deodorante spray]
+  en: [spray deodorant, body spray]
 frequency: 2
 cases:
   - when:
-      it: Contenitore di plastica vuoto
-      en: Empty plastic container
-    qualifiers: [empty, plastic]
+      it: Vuoto, di plastica o metallo
+      en: Empty, plastic or metal
+    qualifiers: [empty]
     streamId: plastic-metal
-    steps: [empty]
+    steps:
+      - only-if-empty
+      - it: Se è una bomboletta, controlla che non esca più gas.
+        en: If it is an aerosol, check that no more gas comes out.
     basis:
       principle: plastic-packaging
   - when:
-      it: Contenitore di vetro vuoto
-      en: Empty glass container
+      it: Vuoto, di vetro
+      en: Empty, glass
     qualifiers: [empty, glass]
     streamId: glass
-    steps: [remove-cap]
+    steps: [only-if-empty, remove-cap]
     basis:
       principle: glass-packaging
   - when:
-      it: Stick o roll-on non finito
-      en: Stick or roll-on, unfinished
-    streamId: residual
-    steps: [keep-closed]
-    basis:
-      principle: no-separate-collection
-  - when:
-      it: Bomboletta del tutto vuota
-      en: Completely empty aerosol
-    qualifiers: [empty]
-    keywords:
-      it: [deodorante spray]
-      en: [spray deodorant, body spray]
-    streamId: plastic-metal
-    steps: [check-no-gas-left]
-    basis:
-      source: ama-packaging
-  - when:
       it: Bomboletta non vuota
-      en: Aerosol that is not empty
+      en: Aerosol, not empty
     qualifiers: [full]
     keywords:
       it: [deodorante spray pieno]
@@ -54,3 +39,6 @@ cases:
     steps: [refit-cap]
     basis:
       principle: pressurised-gas
+warnings:
+  - it: Uno stick o un roll-on non finito va nell'indifferenziato.
+    en: An unfinished stick or roll-on is residual waste.

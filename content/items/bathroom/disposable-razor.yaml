@@ -18,7 +18,7 @@ cases:
       - it: Rimetti il coprilama.
         en: Put the blade guard back on.
     basis:
-      principle: plastic-object
+      principle: no-separate-collection
   - when:
       it: A pile o a corrente
       en: Battery or mains powered

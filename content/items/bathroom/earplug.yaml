@@ -10,7 +10,6 @@ keywords:
 frequency: 1
 cases:
   - streamId: residual
-    steps: [close-in-bag]
+    steps: [object-not-packaging]
     basis:
       principle: no-separate-collection
-warnings: [not-packaging]

@@ -25,7 +25,7 @@ cases:
       it: [tubetto della tinta vuoto]
       en: [empty hair dye tube]
     streamId: plastic-metal
-    steps: [empty]
+    steps: [only-if-empty]
     basis:
       principle: plastic-packaging
 parts: [box-and-leaflet]

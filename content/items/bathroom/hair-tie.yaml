@@ -10,7 +10,6 @@ keywords:
 frequency: 2
 cases:
   - streamId: residual
-    steps: [close-in-bag]
+    steps: [never-flush]
     basis:
       principle: no-separate-collection
-warnings: [never-flush]

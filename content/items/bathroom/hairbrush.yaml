@@ -14,7 +14,7 @@ cases:
       en: Not electric
     qualifiers: [manual]
     streamId: residual
-    steps: [no-need-to-dismantle]
+    steps: [object-not-packaging]
     basis:
       principle: no-separate-collection
   - when:
@@ -25,4 +25,3 @@ cases:
     steps: [remove-batteries]
     basis:
       principle: electrical
-warnings: [not-packaging]

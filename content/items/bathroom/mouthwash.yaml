@@ -10,24 +10,24 @@ keywords:
 frequency: 2
 cases:
   - when:
-      it: Contenitore di plastica vuoto
-      en: Empty plastic container
+      it: Vuoto, di plastica
+      en: Empty, plastic
     qualifiers: [empty, plastic]
     streamId: plastic-metal
     steps: [empty-rinse]
     basis:
       principle: plastic-packaging
   - when:
-      it: Contenitore di vetro vuoto
-      en: Empty glass container
+      it: Vuoto, di vetro
+      en: Empty, glass
     qualifiers: [empty, glass]
     streamId: glass
     steps: [remove-cap]
     basis:
       principle: glass-packaging
   - when:
-      it: Con prodotto dentro
-      en: With product left
+      it: Non medicinale, avanzato
+      en: Not medicated, left over
     qualifiers: [full]
     streamId: residual
     steps: [keep-closed]
@@ -36,9 +36,10 @@ cases:
   - when:
       it: Medicinale, non finito
       en: Medicated, not used up
+    qualifiers: [full]
     keywords:
-      it: [Tantum Verde]
-      en: [medicated mouthwash]
+      it: [Tantum Verde, collutorio medicinale]
+      en: [medicated mouthwash, prescription mouthwash]
     streamId: medicines
     steps: [keep-closed]
     basis:

@@ -10,8 +10,8 @@ keywords:
 frequency: 3
 cases:
   - when:
-      it: Usato normalmente
-      en: After ordinary use
+      it: Usato per naso o mani
+      en: Used for nose or hands
     keywords:
       it: [fazzoletti usati, fazzoletto sporco]
       en: [used tissues, dirty tissue]

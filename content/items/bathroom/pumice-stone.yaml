@@ -9,7 +9,18 @@ keywords:
   en: [foot file, callus remover]
 frequency: 1
 cases:
-  - streamId: residual
-    steps: [no-need-to-dismantle]
+  - when:
+      it: Senza pile
+      en: Without a battery
+    streamId: residual
+    steps: [dry-out]
     basis:
       principle: no-separate-collection
+  - when:
+      it: Levacalli a pile
+      en: Battery foot file
+    qualifiers: [electric]
+    streamId: electricals
+    steps: [remove-batteries, small-device-take-back]
+    basis:
+      principle: electrical

@@ -16,7 +16,7 @@ cases:
       source: ama-packaging
   - when:
       it: Bomboletta non vuota
-      en: Aerosol that is not empty
+      en: Aerosol, not empty
     qualifiers: [full]
     streamId: hazardous
     steps: [refit-cap]

@@ -10,19 +10,21 @@ keywords:
 frequency: 1
 cases:
   - when:
-      it: Di plastica o metallo
-      en: Plastic or metal
-    qualifiers: [plastic, metal]
+      it: Senza pile
+      en: Without a battery
     streamId: residual
-    steps: [empty]
+    steps: [empty, wrap-if-shattered]
     basis:
-      principle: plastic-object
+      principle: no-separate-collection
   - when:
-      it: Di vetro o ceramica
-      en: Glass or ceramic
-    qualifiers: [glass, ceramic]
-    streamId: residual
-    steps: [wrap-sharp]
+      it: Automatico, a pile
+      en: Automatic, battery powered
+    qualifiers: [electric]
+    keywords:
+      it: [dosasapone automatico]
+      en: [automatic soap dispenser]
+    streamId: electricals
+    steps: [remove-batteries, small-device-take-back]
     basis:
-      principle: other-glass-ceramics
+      principle: electrical
 warnings: [not-packaging, not-glass]

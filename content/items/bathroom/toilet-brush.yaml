@@ -12,5 +12,5 @@ cases:
   - streamId: residual
     steps: [drain, close-in-bag]
     basis:
-      principle: plastic-object
+      principle: no-separate-collection
 warnings: [not-packaging]

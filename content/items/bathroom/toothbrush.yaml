@@ -14,7 +14,7 @@ cases:
       en: Without a battery
     qualifiers: [manual]
     streamId: residual
-    steps: [no-need-to-dismantle]
+    steps: [object-not-packaging]
     basis:
       source: corepla-2019
   - when:
@@ -25,4 +25,3 @@ cases:
     steps: [remove-batteries]
     basis:
       principle: electrical
-warnings: [not-packaging]

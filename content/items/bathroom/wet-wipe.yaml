@@ -10,7 +10,7 @@ keywords:
 frequency: 3
 cases:
   - streamId: residual
-    steps: [close-in-bag]
+    steps: [never-flush]
     basis:
       principle: no-separate-collection
-warnings: [never-flush, not-paper]
+warnings: [not-paper]

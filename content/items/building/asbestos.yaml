@@ -6,7 +6,7 @@ synonyms:
   en: [Eternit, asbestos cement]
 keywords:
   it: [coperture in eternit, fibrocemento, asbesto]
-  en: [asbestos roofing, transite]
+  en: [asbestos roofing, transite, vermiculite insulation]
 frequency: 1
 cases:
   - streamId: ask-ama

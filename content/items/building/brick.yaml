@@ -12,4 +12,4 @@ cases:
   - streamId: rubble
     steps: [sturdy-sacks]
     basis:
-      source: centres-accept-2022
+      principle: rubble

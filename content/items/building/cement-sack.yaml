@@ -20,7 +20,7 @@ cases:
     basis:
       principle: unrecyclable-paper
   - when:
-      it: Con prodotto rimasto
+      it: Con prodotto dentro
       en: With product left
     qualifiers: [full]
     streamId: rubble

@@ -9,19 +9,10 @@ keywords:
   en: [underlay, carpet padding]
 frequency: 1
 cases:
-  - when:
-      it: Rotoli
-      en: Rolls
-    qualifiers: [large]
-    streamId: bulky
+  - streamId: bulky
     steps: [roll-and-tie]
     basis:
       principle: bulky-object
-  - when:
-      it: Piccoli ritagli
-      en: Small offcuts
-    qualifiers: [small]
-    streamId: residual
-    steps: [bag-small-pieces]
-    basis:
-      principle: no-separate-collection
+warnings:
+  - it: I piccoli ritagli vanno nell'indifferenziato.
+    en: Small offcuts are residual waste.

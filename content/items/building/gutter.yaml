@@ -29,6 +29,9 @@ cases:
   - when:
       it: Può contenere amianto
       en: May contain asbestos
+    keywords:
+      it: [grondaia in eternit, grondaia in amianto]
+      en: [asbestos gutter]
     streamId: ask-ama
     steps: [asbestos-do-not-touch, asbestos-specialist]
     basis:

@@ -5,24 +5,27 @@ synonyms:
   it: [pannello per cappotto termico]
   en: [rigid foam insulation]
 keywords:
-  it: [polistirene estruso, XPS, cornici in polistirolo, pannello fonoassorbente]
-  en: [XPS, polystyrene coving, acoustic panel]
+  it: [polistirene estruso, XPS, pannello fonoassorbente]
+  en: [XPS, acoustic panel]
 frequency: 1
 cases:
   - when:
-      it: Sta in un sacchetto
-      en: Fits in a bin bag
-    qualifiers: [small]
-    streamId: residual
-    steps: [bag-small-pieces]
-    basis:
-      principle: plastic-object
-  - when:
-      it: Non sta in un sacchetto
-      en: Too big for a bag
+      it: Non entra in un sacco
+      en: Too big for a bin bag
     qualifiers: [large]
     streamId: bulky
     steps: [tie-in-bundles, check-centre]
     basis:
       principle: bulky-object
+  - when:
+      it: Entra in un sacco
+      en: Fits in a bin bag
+    qualifiers: [small]
+    keywords:
+      it: [cornici in polistirolo]
+      en: [polystyrene coving]
+    streamId: residual
+    steps: [bag-small-pieces]
+    basis:
+      principle: plastic-object
 warnings: [not-packaging]

@@ -6,23 +6,9 @@ synonyms:
   en: [mailbox]
 frequency: 1
 cases:
-  - when:
-      it: Di legno o metallo
-      en: Wood or metal
-    qualifiers: [wood, metal]
-    streamId: bulky
+  - streamId: bulky
     steps:
       - it: Stacca la targhetta con il nome.
         en: Take off the name plate.
     basis:
-      principle: wood-metal-object
-  - when:
-      it: Di plastica
-      en: Plastic
-    qualifiers: [plastic]
-    streamId: bulky
-    steps:
-      - it: Stacca la targhetta con il nome.
-        en: Take off the name plate.
-    basis:
-      principle: hard-plastic-object
+      principle: bulky-object

@@ -6,7 +6,7 @@ synonyms:
   en: [fibreglass insulation, rock wool]
 keywords:
   it: [isolante, fibra di vetro, coibentazione]
-  en: [insulation, glass wool, fiberglass, vermiculite insulation]
+  en: [insulation, glass wool, fiberglass]
 frequency: 1
 cases:
   - streamId: ask-ama

@@ -44,7 +44,7 @@ cases:
       it: Può contenere amianto
       en: May contain asbestos
     keywords:
-      it: [tubo in fibrocemento]
+      it: [tubo in fibrocemento, tubo in eternit, tubo in amianto]
       en: [asbestos pipe]
     streamId: ask-ama
     steps: [asbestos-do-not-touch, asbestos-specialist]

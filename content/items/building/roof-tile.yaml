@@ -12,7 +12,7 @@ cases:
   - streamId: rubble
     steps: [sturdy-sacks]
     basis:
-      source: centres-accept-2022
+      principle: rubble
 warnings:
   - it: "Le vecchie lastre grigie in fibrocemento possono contenere amianto: non toccarle e chiedi ad AMA."
     en: "Old grey fibre-cement sheets may contain asbestos: leave them alone and ask AMA."

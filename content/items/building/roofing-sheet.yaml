@@ -36,8 +36,8 @@ cases:
       it: Può contenere amianto
       en: May contain asbestos
     keywords:
-      it: [ondulato in fibrocemento]
-      en: [fibre cement sheet]
+      it: [ondulato in fibrocemento, tettoia in eternit, tettoia in amianto, lastra di eternit, lastra di amianto]
+      en: [fibre cement sheet, asbestos sheet, asbestos siding]
     streamId: ask-ama
     steps: [asbestos-do-not-touch, asbestos-specialist]
     basis:

@@ -10,21 +10,13 @@ keywords:
 frequency: 1
 cases:
   - when:
-      it: Di legno o metallo
-      en: Wood or metal
-    qualifiers: [wood, metal]
+      it: Di legno, metallo o plastica
+      en: Wood, metal or plastic
+    qualifiers: [wood, metal, plastic]
     streamId: bulky
     steps: [tie-in-bundles, remove-nails-screws]
     basis:
-      principle: wood-metal-object
-  - when:
-      it: Di plastica
-      en: Plastic
-    qualifiers: [plastic]
-    streamId: bulky
-    steps: [tie-in-bundles]
-    basis:
-      principle: hard-plastic-object
+      principle: bulky-object
   - when:
       it: Di ceramica o marmo
       en: Ceramic or marble

@@ -15,5 +15,5 @@ cases:
       - it: "I bordi rotti tagliano: usa i guanti."
         en: "Broken edges cut: wear gloves."
     basis:
-      source: centres-accept-2022
+      principle: rubble
 warnings: [not-glass]

@@ -17,8 +17,8 @@ cases:
     basis:
       principle: no-separate-collection
   - when:
-      it: A corrente o a batteria
-      en: Mains or battery powered
+      it: Con luci o suoni
+      en: With lights or sounds
     qualifiers: [electric]
     keywords:
       it: [palloncino LED]

@@ -15,10 +15,10 @@ cases:
     streamId: residual
     steps: [remove-food]
     basis:
-      principle: plastic-object
+      principle: no-separate-collection
   - when:
-      it: A corrente o a batteria
-      en: Mains or battery powered
+      it: Con luci o suoni
+      en: With lights or sounds
     qualifiers: [electric]
     keywords:
       it: [candelina musicale]

@@ -10,24 +10,16 @@ keywords:
 frequency: 2
 cases:
   - when:
-      it: Di plastica, legno o stoffa
-      en: Plastic, wood or fabric
-    qualifiers: [plastic, wood, fabric, polystyrene]
+      it: Senza parti elettriche
+      en: No electrical parts
+    qualifiers: [plastic, wood, fabric, polystyrene, glass, ceramic]
     streamId: residual
-    steps: [check-no-battery]
+    steps: [check-no-battery, wrap-if-shattered, not-glass]
     basis:
       principle: no-separate-collection
   - when:
-      it: Di vetro o ceramica
-      en: Glass or ceramic
-    qualifiers: [glass, ceramic]
-    streamId: residual
-    steps: [wrap-sharp, not-glass]
-    basis:
-      principle: other-glass-ceramics
-  - when:
-      it: A corrente o a batteria
-      en: Mains or battery powered
+      it: Con luci o suoni
+      en: With lights or sounds
     qualifiers: [electric]
     streamId: electricals
     steps: [remove-batteries, small-device-take-back]

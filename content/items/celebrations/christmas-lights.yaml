@@ -5,8 +5,8 @@ synonyms:
   it: [lucine, catena luminosa, luminarie]
   en: [fairy lights, string lights]
 keywords:
-  it: [luci dell'albero, decorazione luminosa]
-  en: [holiday lights, light-up decoration]
+  it: [luci dell'albero, decorazione luminosa, festone luminoso]
+  en: [holiday lights, light-up decoration, light-up tinsel]
 frequency: 2
 cases:
   - streamId: electricals

@@ -23,8 +23,8 @@ cases:
     basis:
       principle: plastic-packaging
   - when:
-      it: A corrente o a batteria
-      en: Mains or battery powered
+      it: Con luci o suoni
+      en: With lights or sounds
     qualifiers: [electric]
     streamId: electricals
     steps: [remove-batteries, small-device-take-back]

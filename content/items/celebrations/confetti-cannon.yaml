@@ -22,7 +22,7 @@ cases:
     qualifiers: [full]
     streamId: ask-ama
     steps:
-      - it: "Non aprirlo: è in pressione."
-        en: "Do not open it: it is pressurised."
+      - it: "Non aprirlo: può scoppiare."
+        en: "Do not open it: it can go off."
     basis:
       principle: no-known-route

@@ -14,7 +14,7 @@ cases:
       en: Fabric, clean
     qualifiers: [fabric, clean]
     streamId: clothes
-    steps: [clean-dry-bag]
+    steps: [check-no-battery, clean-dry-bag]
     basis:
       principle: textiles
   - when:

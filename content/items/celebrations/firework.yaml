@@ -5,15 +5,11 @@ synonyms:
   it: [petardi, botti]
   en: [firecrackers, bangers]
 keywords:
-  it: [miccette, raudi, fontane pirotecniche, giochi pirotecnici]
-  en: [pyrotechnics, Roman candle]
+  it: [miccette, raudi, fontane pirotecniche, giochi pirotecnici, petardi esplosi]
+  en: [pyrotechnics, Roman candle, spent fireworks]
 frequency: 1
 cases:
-  - when:
-      it: Inesplosi o mai usati
-      en: Unexploded or unused
-    qualifiers: [full]
-    streamId: ask-ama
+  - streamId: ask-ama
     steps:
       - it: Non toccare né riaccendere quelli inesplosi.
         en: Never touch or relight one that failed.
@@ -21,17 +17,6 @@ cases:
         en: If you find an unexploded one, move away and call 112.
     basis:
       principle: no-known-route
-  - when:
-      it: Già esplosi
-      en: Already fired
-    qualifiers: [empty]
-    keywords:
-      it: [petardi esplosi]
-      en: [spent fireworks]
-    streamId: ask-ama
-    steps:
-      - cool
-      - it: Una batteria di fuochi può nascondere cariche inesplose.
-        en: A multi-shot firework can hide unexploded charges.
-    basis:
-      principle: no-known-route
+warnings:
+  - it: Anche una batteria di fuochi già usata può nascondere cariche inesplose.
+    en: Even a spent multi-shot firework can hide unexploded charges.

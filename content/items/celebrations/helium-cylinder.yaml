@@ -13,5 +13,5 @@ cases:
       - it: Se è a noleggio, rendila al negozio.
         en: If it is hired, return it to the shop.
     basis:
-      principle: pressurised-gas
+      principle: no-known-route
 warnings: [never-pierce]

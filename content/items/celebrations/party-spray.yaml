@@ -7,16 +7,16 @@ synonyms:
 frequency: 1
 cases:
   - when:
-      it: Contenitore vuoto
-      en: Empty container
+      it: Bomboletta del tutto vuota
+      en: Completely empty aerosol
     qualifiers: [empty]
     streamId: plastic-metal
-    steps: [only-empty-dry, hazard-symbol-doubt]
+    steps: [check-no-gas-left, hazard-symbol-doubt]
     basis:
       principle: steel-packaging
   - when:
-      it: Con prodotto rimasto
-      en: With product left
+      it: Bomboletta non vuota
+      en: Aerosol, not empty
     qualifiers: [full]
     streamId: hazardous
     steps: [refit-cap]

@@ -28,9 +28,12 @@ cases:
     basis:
       principle: leaves-flowers
   - when:
-      it: A corrente o a batteria
-      en: Mains or battery powered
+      it: Con luci o suoni
+      en: With lights or sounds
     qualifiers: [electric]
+    keywords:
+      it: [ghirlanda luminosa]
+      en: [pre-lit wreath]
     streamId: electricals
     steps: [remove-batteries]
     basis:

@@ -19,21 +19,21 @@ cases:
       source: ama-packaging
   - when:
       it: Bomboletta non vuota
-      en: Aerosol that is not empty
+      en: Aerosol, not empty
     qualifiers: [full]
     streamId: hazardous
     steps: [refit-cap]
     basis:
       principle: pressurised-gas
   - when:
-      it: Contenitore di plastica vuoto
-      en: Empty plastic container
+      it: Vuoto, di plastica
+      en: Empty, plastic
     qualifiers: [empty, plastic]
     keywords:
       it: [deodorante in gel]
       en: [gel air freshener]
     streamId: plastic-metal
-    steps: [empty]
+    steps: [only-if-empty]
     basis:
       principle: plastic-packaging
   - when:

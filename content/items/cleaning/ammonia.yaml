@@ -22,9 +22,9 @@ cases:
       it: [flacone dell'ammoniaca]
       en: [ammonia bottle]
     streamId: plastic-metal
-    steps: [empty-rinse-squash]
+    steps: [only-if-empty, hazard-symbol-doubt]
     basis:
-      source: perseidi-blog
+      principle: plastic-packaging
 warnings:
   - it: Con la candeggina sprigiona gas tossici.
     en: With bleach it gives off toxic gas.

@@ -25,9 +25,9 @@ cases:
       it: [flacone della candeggina]
       en: [bleach bottle]
     streamId: plastic-metal
-    steps: [empty-rinse-squash]
+    steps: [only-if-empty, hazard-symbol-doubt]
     basis:
-      source: perseidi-blog
+      principle: plastic-packaging
 warnings:
   - it: Con ammoniaca o acidi sprigiona gas tossici.
     en: With ammonia or acids it gives off toxic gas.

@@ -9,24 +9,10 @@ keywords:
   en: [extension pole]
 frequency: 1
 cases:
-  - when:
-      it: Di legno o metallo
-      en: Wood or metal
-    qualifiers: [wood, metal]
-    streamId: bulky
+  - streamId: bulky
     steps:
       - it: Svita la testa.
         en: Unscrew the head.
     basis:
-      principle: wood-metal-object
-  - when:
-      it: Di plastica
-      en: Plastic
-    qualifiers: [plastic]
-    streamId: bulky
-    steps:
-      - it: Svita la testa.
-        en: Unscrew the head.
-    basis:
-      principle: hard-plastic-object
+      principle: bulky-object
 warnings: [not-packaging]

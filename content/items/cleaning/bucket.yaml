@@ -18,21 +18,13 @@ cases:
     basis:
       principle: plastic-object
   - when:
-      it: Non entra in un sacco
-      en: Too big for a bin bag
-    qualifiers: [large]
+      it: Grande o di metallo
+      en: Large or metal
+    qualifiers: [large, metal]
     streamId: bulky
     steps: [empty]
     basis:
-      principle: hard-plastic-object
-  - when:
-      it: Di metallo
-      en: Metal
-    qualifiers: [metal]
-    streamId: bulky
-    steps: [empty]
-    basis:
-      principle: wood-metal-object
+      principle: bulky-object
 warnings:
   - it: Con plastica e metalli vanno solo i secchi vuoti che erano la confezione di un prodotto.
     en: Only empty buckets that were a product’s packaging go with plastic and metal.

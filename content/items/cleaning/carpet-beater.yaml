@@ -11,7 +11,7 @@ cases:
       en: Plastic
     qualifiers: [plastic]
     streamId: residual
-    steps: [no-need-to-dismantle]
+    steps: [object-not-packaging]
     basis:
       principle: plastic-object
   - when:

@@ -19,6 +19,6 @@ cases:
       en: Battery or mains powered
     qualifiers: [electric]
     streamId: electricals
-    steps: [remove-batteries]
+    steps: [detach-battery-pack]
     basis:
       principle: electrical

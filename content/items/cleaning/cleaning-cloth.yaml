@@ -13,4 +13,6 @@ cases:
     steps: [wring-out]
     basis:
       principle: no-separate-collection
-warnings: [not-clothes-bin]
+warnings:
+  - it: Con i tessili vanno solo gli stracci puliti e in buono stato.
+    en: Only clean rags in good condition go with textiles.

@@ -25,7 +25,7 @@ cases:
       it: [flacone dello sgrassatore]
       en: [degreaser bottle]
     streamId: plastic-metal
-    steps: [empty-rinse-squash]
+    steps: [only-if-empty]
     basis:
       source: perseidi-blog
 parts: [pump-or-trigger]

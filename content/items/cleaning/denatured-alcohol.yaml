@@ -16,7 +16,7 @@ cases:
     streamId: hazardous
     steps: [keep-closed, flammable-product]
     basis:
-      source: centres-accept-2022
+      principle: paint-solvents
   - when:
       it: Contenitore vuoto
       en: Empty container
@@ -25,7 +25,7 @@ cases:
       it: [bottiglia dell'alcol denaturato]
       en: [rubbing alcohol bottle]
     streamId: plastic-metal
-    steps: [empty]
+    steps: [only-if-empty, hazard-symbol-doubt]
     basis:
       principle: plastic-packaging
 warnings: [never-drain]

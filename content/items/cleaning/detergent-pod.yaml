@@ -18,11 +18,11 @@ cases:
     basis:
       principle: paint-solvents
   - when:
-      it: Contenitore di plastica vuoto
-      en: Empty plastic container
+      it: Vuoto, di plastica
+      en: Empty, plastic
     qualifiers: [empty, plastic]
     streamId: plastic-metal
-    steps: [empty]
+    steps: [only-if-empty]
     basis:
       principle: plastic-packaging
   - when:

@@ -7,6 +7,8 @@ synonyms:
 frequency: 2
 cases:
   - streamId: plastic-metal
-    steps: [empty]
+    steps:
+      - it: "Versa l'acqua: si butta solo il flacone."
+        en: Pour out the water and discard the bottle.
     basis:
       principle: plastic-packaging

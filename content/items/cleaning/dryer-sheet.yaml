@@ -10,8 +10,7 @@ keywords:
 frequency: 3
 cases:
   - streamId: residual
-    steps: [close-in-bag]
+    steps: [not-paper]
     basis:
       principle: no-separate-collection
 parts: [card-box]
-warnings: [not-paper]

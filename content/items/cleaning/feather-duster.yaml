@@ -10,6 +10,6 @@ keywords:
 frequency: 1
 cases:
   - streamId: residual
-    steps: [no-need-to-dismantle]
+    steps: [object-not-packaging]
     basis:
       principle: no-separate-collection

@@ -11,12 +11,12 @@ cases:
       en: Without a battery
     qualifiers: [manual, plastic]
     streamId: residual
-    steps: [no-need-to-dismantle]
+    steps: [object-not-packaging]
     basis:
       principle: plastic-object
   - when:
-      it: A pile o a corrente
-      en: Battery or mains powered
+      it: A pile
+      en: Battery powered
     qualifiers: [electric]
     streamId: electricals
     steps: [remove-batteries]

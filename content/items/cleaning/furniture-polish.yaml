@@ -22,12 +22,13 @@ cases:
       en: Empty container
     qualifiers: [empty]
     streamId: plastic-metal
-    steps: [empty]
+    steps: [only-if-empty, hazard-symbol-doubt]
     basis:
       principle: plastic-packaging
   - when:
       it: Bomboletta non vuota
-      en: Aerosol that is not empty
+      en: Aerosol, not empty
+    qualifiers: [full]
     keywords:
       it: [spray antipolvere]
       en: [dusting spray, Pledge]

@@ -25,6 +25,6 @@ cases:
       it: [flacone del detergente]
       en: [cleaning product bottle]
     streamId: plastic-metal
-    steps: [empty-rinse-squash]
+    steps: [only-if-empty]
     basis:
       source: perseidi-blog

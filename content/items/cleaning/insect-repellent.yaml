@@ -18,18 +18,14 @@ cases:
     basis:
       principle: paint-solvents
   - when:
-      it: Contenitore di plastica vuoto
-      en: Empty plastic container
-    qualifiers: [empty, plastic]
-    streamId: plastic-metal
-    steps: [empty]
-    basis:
-      principle: plastic-packaging
-  - when:
-      it: Bomboletta del tutto vuota
-      en: Completely empty aerosol
+      it: Contenitore vuoto
+      en: Empty container
     qualifiers: [empty]
     streamId: plastic-metal
-    steps: [check-no-gas-left]
+    steps:
+      - only-if-empty
+      - it: Se è una bomboletta, controlla che non esca più gas.
+        en: If it is an aerosol, check that no more gas comes out.
+      - hazard-symbol-doubt
     basis:
-      source: ama-packaging
+      principle: plastic-packaging

@@ -11,7 +11,7 @@ frequency: 2
 cases:
   - when:
       it: Bomboletta non vuota
-      en: Aerosol that is not empty
+      en: Aerosol, not empty
     qualifiers: [full]
     streamId: hazardous
     steps: [refit-cap]
@@ -24,10 +24,11 @@ cases:
     streamId: plastic-metal
     steps: [check-no-gas-left]
     basis:
-      source: ama-packaging
+      principle: steel-packaging
   - when:
       it: Liquido o in polvere
       en: Liquid or powder
+    qualifiers: [full]
     keywords:
       it: [polvere per formiche, insetticida liquido]
       en: [ant powder, ant killer]

@@ -7,21 +7,13 @@ synonyms:
 frequency: 1
 cases:
   - when:
-      it: Di plastica rigida
-      en: Hard plastic
-    qualifiers: [plastic, large]
+      it: Rigido
+      en: Rigid
+    qualifiers: [plastic, large, wood]
     streamId: bulky
     steps: [empty]
     basis:
-      principle: hard-plastic-object
-  - when:
-      it: Di vimini o legno
-      en: Wicker or wood
-    qualifiers: [wood]
-    streamId: bulky
-    steps: [empty]
-    basis:
-      principle: wood-metal-object
+      principle: bulky-object
   - when:
       it: Piccolo o pieghevole
       en: Small or collapsible

@@ -25,6 +25,6 @@ cases:
       it: [flacone dell'anticalcare]
       en: [descaler bottle]
     streamId: plastic-metal
-    steps: [empty-rinse-squash]
+    steps: [only-if-empty]
     basis:
-      source: perseidi-blog
+      principle: plastic-packaging

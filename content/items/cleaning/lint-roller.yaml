@@ -7,7 +7,6 @@ synonyms:
 frequency: 2
 cases:
   - streamId: residual
-    steps: [no-need-to-dismantle]
+    steps: [not-paper]
     basis:
       principle: no-separate-collection
-warnings: [not-paper]

@@ -5,8 +5,8 @@ synonyms:
   it: [pulisciforno]
   en: [grill cleaner]
 keywords:
-  it: [Fornet]
-  en: [Easy-Off]
+  it: [Fornet, spray per forno]
+  en: [Easy-Off, oven spray]
 frequency: 1
 cases:
   - when:
@@ -18,28 +18,14 @@ cases:
     basis:
       principle: paint-solvents
   - when:
-      it: Flacone vuoto
-      en: Empty bottle
+      it: Contenitore vuoto
+      en: Empty container
     qualifiers: [empty]
     streamId: plastic-metal
-    steps: [empty-rinse-squash]
+    steps:
+      - only-if-empty
+      - it: Se è una bomboletta, controlla che non esca più gas.
+        en: If it is an aerosol, check that no more gas comes out.
+      - hazard-symbol-doubt
     basis:
-      source: perseidi-blog
-  - when:
-      it: Bomboletta non vuota
-      en: Aerosol that is not empty
-    keywords:
-      it: [spray per forno]
-      en: [oven spray]
-    streamId: hazardous
-    steps: [refit-cap]
-    basis:
-      principle: pressurised-gas
-  - when:
-      it: Bomboletta del tutto vuota
-      en: Completely empty aerosol
-    qualifiers: [empty]
-    streamId: plastic-metal
-    steps: [check-no-gas-left]
-    basis:
-      source: ama-packaging
+      principle: plastic-packaging

@@ -11,8 +11,8 @@ cases:
       en: Dirty or worn out
     qualifiers: [dirty, broken]
     keywords:
-      it: [straccio per pavimenti]
-      en: [floor cloth]
+      it: [straccio per pavimenti, vestiti ammuffiti]
+      en: [floor cloth, mouldy clothes]
     streamId: residual
     steps: [close-in-bag]
     basis:
@@ -32,12 +32,9 @@ cases:
       it: Con vernice o solvente
       en: With paint or solvent
     keywords:
-      it: [straccio con solvente]
-      en: [solvent-soaked rag]
+      it: [straccio con solvente, straccio sporco di vernice, straccio sporco di solvente]
+      en: [solvent-soaked rag, paint rag]
     streamId: hazardous
-    steps:
-      - it: Chiudi in un barattolo di metallo.
-        en: Seal it in a metal tin.
-      - flammable-product
+    steps: [seal-in-tin, flammable-product]
     basis:
       principle: paint-solvents

@@ -16,7 +16,7 @@ cases:
     streamId: plastic-metal
     steps: [empty-rinse-squash]
     basis:
-      source: perseidi-blog
+      principle: plastic-packaging
   - when:
       it: Con prodotto dentro
       en: With product left

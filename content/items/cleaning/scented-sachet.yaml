@@ -10,6 +10,8 @@ keywords:
 frequency: 1
 cases:
   - streamId: residual
-    steps: [no-need-to-dismantle]
+    steps:
+      - it: Buttalo intero, senza aprirlo.
+        en: Throw it away whole, unopened.
     basis:
       principle: no-separate-collection

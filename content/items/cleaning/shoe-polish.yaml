@@ -22,6 +22,6 @@ cases:
       en: Empty tin or tube
     qualifiers: [empty]
     streamId: plastic-metal
-    steps: [empty]
+    steps: [only-if-empty]
     basis:
       principle: steel-packaging

@@ -7,7 +7,6 @@ synonyms:
 frequency: 1
 cases:
   - streamId: residual
-    steps: [no-need-to-dismantle]
+    steps: [object-not-packaging]
     basis:
       principle: plastic-object
-warnings: [not-packaging]

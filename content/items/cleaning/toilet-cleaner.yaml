@@ -22,7 +22,7 @@ cases:
       en: Empty bottle
     qualifiers: [empty]
     streamId: plastic-metal
-    steps: [empty-rinse-squash]
+    steps: [only-if-empty, hazard-symbol-doubt]
     basis:
       source: perseidi-blog
 warnings: [never-mix]

@@ -4,9 +4,6 @@ name:
 synonyms:
   it: [fustino del detersivo, fustino]
   en: [laundry powder, detergent box]
-keywords:
-  it: [percarbonato, soda per bucato]
-  en: [washing soda, borax]
 frequency: 2
 cases:
   - when:
@@ -18,8 +15,8 @@ cases:
     basis:
       source: paginebianche-guide
   - when:
-      it: Contenitore di plastica vuoto
-      en: Empty plastic container
+      it: Vuoto, di plastica
+      en: Empty, plastic
     qualifiers: [empty, plastic]
     streamId: plastic-metal
     steps: [empty]
@@ -29,6 +26,9 @@ cases:
       it: Con prodotto dentro
       en: With product left
     qualifiers: [full]
+    keywords:
+      it: [percarbonato, soda per bucato]
+      en: [washing soda, borax]
     streamId: hazardous
     steps: [keep-closed, never-mix]
     basis:

@@ -2,13 +2,13 @@ name:
   it: Bacinella
   en: Washing-up bowl
 synonyms:
-  it: [catino, bagnarola]
+  it: [catino]
   en: [plastic basin, dishpan]
 frequency: 1
 cases:
   - when:
       it: Entra in un sacco
-      en: Fits a bin bag
+      en: Fits in a bin bag
     qualifiers: [small]
     streamId: residual
     steps: [empty]
@@ -19,7 +19,7 @@ cases:
       en: Too big for a bin bag
     qualifiers: [large]
     keywords:
-      it: [tinozza, mastello]
+      it: [tinozza, mastello, bagnarola]
       en: [washtub]
     streamId: bulky
     steps: [empty]

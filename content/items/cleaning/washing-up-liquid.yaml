@@ -9,19 +9,8 @@ keywords:
   en: [Fairy Liquid]
 frequency: 3
 cases:
-  - when:
-      it: Flacone vuoto
-      en: Empty bottle
-    qualifiers: [empty]
-    streamId: plastic-metal
+  - streamId: plastic-metal
     steps: [empty-rinse-squash]
     basis:
       source: perseidi-blog
-  - when:
-      it: Con prodotto dentro
-      en: With product left
-    qualifiers: [full]
-    streamId: residual
-    steps: [keep-closed]
-    basis:
-      principle: no-separate-collection
+warnings: [leftover-is-residual]

@@ -18,24 +18,16 @@ cases:
     basis:
       principle: plastic-object
   - when:
-      it: Non entra in un sacco
-      en: Too big for a bin bag
-    qualifiers: [large]
+      it: Grande o di metallo
+      en: Large or metal
+    qualifiers: [large, metal]
     keywords:
       it: [bidone della spazzatura]
       en: [trash can, garbage can, dustbin]
     streamId: bulky
     steps: [empty]
     basis:
-      principle: hard-plastic-object
-  - when:
-      it: Di metallo
-      en: Metal
-    qualifiers: [metal]
-    streamId: bulky
-    steps: [empty]
-    basis:
-      principle: wood-metal-object
+      principle: bulky-object
   - when:
       it: Con sensore
       en: With a sensor

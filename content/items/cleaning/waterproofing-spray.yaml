@@ -11,7 +11,7 @@ frequency: 1
 cases:
   - when:
       it: Bomboletta non vuota
-      en: Aerosol that is not empty
+      en: Aerosol, not empty
     qualifiers: [full]
     streamId: hazardous
     steps: [refit-cap]
@@ -24,5 +24,5 @@ cases:
     streamId: plastic-metal
     steps: [check-no-gas-left]
     basis:
-      source: ama-packaging
-warnings: [never-pierce]
+      principle: steel-packaging
+warnings: [never-pierce, hazard-symbol-doubt]

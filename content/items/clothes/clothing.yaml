@@ -9,25 +9,11 @@ keywords:
   en: [old clothes, apparel, second-hand clothes]
 frequency: 2
 cases:
-  - when:
-      it: Tessuto pulito
-      en: Clean fabric
-    qualifiers: [clean]
-    streamId: clothes
+  - streamId: clothes
     steps: [clean-dry-bag, empty-pockets]
     basis:
       source: weekend-march-2026
-  - when:
-      it: Con sporco o muffa
-      en: Soiled or mouldy
-    qualifiers: [dirty]
-    keywords:
-      it: [vestiti ammuffiti]
-      en: [mouldy clothes]
-    streamId: residual
-    steps: [close-in-bag]
-    basis:
-      principle: no-separate-collection
 warnings:
   - it: Se il cassonetto è pieno, non lasciare il sacchetto a terra.
     en: If the bin is full, do not leave the bag on the ground.
+  - ruined-textile

@@ -10,7 +10,6 @@ keywords:
 frequency: 2
 cases:
   - streamId: residual
-    steps: [no-need-to-dismantle]
+    steps: [object-not-packaging]
     basis:
       source: corepla-2019
-warnings: [not-packaging]

@@ -13,12 +13,12 @@ cases:
       it: Senza pile
       en: Without a battery
     streamId: residual
-    steps: [no-need-to-dismantle]
+    steps: [not-clothes-bin]
     basis:
       principle: no-separate-collection
   - when:
-      it: A pile o a corrente
-      en: Battery or mains powered
+      it: A pile
+      en: Battery powered
     qualifiers: [electric]
     keywords:
       it: [solette riscaldate]

@@ -17,12 +17,12 @@ cases:
     basis:
       source: weekend-march-2026
   - when:
-      it: Riscaldata a batteria
+      it: Con riscaldamento a batteria
       en: Battery heated
     qualifiers: [electric]
     keywords:
-      it: [giacca riscaldata, gilet riscaldato]
-      en: [heated jacket, heated clothing]
+      it: [giacca riscaldata, gilet riscaldato, guanti riscaldati, calze riscaldate]
+      en: [heated jacket, heated clothing, heated gloves, heated socks]
     streamId: electricals
     steps: [remove-batteries]
     basis:

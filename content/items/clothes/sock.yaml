@@ -10,8 +10,8 @@ keywords:
 frequency: 2
 cases:
   - when:
-      it: Con normale usura
-      en: With ordinary wear
+      it: In buono stato
+      en: In good condition
     qualifiers: [intact]
     streamId: clothes
     steps: [tie-pair]

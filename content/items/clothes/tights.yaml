@@ -21,8 +21,8 @@ cases:
     basis:
       principle: no-separate-collection
   - when:
-      it: Con normale usura
-      en: With ordinary wear
+      it: In buono stato
+      en: In good condition
     qualifiers: [intact]
     streamId: clothes
     steps: [clean-dry-bag]

@@ -10,21 +10,12 @@ keywords:
 frequency: 2
 cases:
   - when:
-      it: Con normale usura
-      en: With ordinary wear
-    qualifiers: [intact]
+      it: Senza luci
+      en: Without lights
     streamId: clothes
     steps: [tie-pair]
     basis:
       source: weekend-march-2026
-  - when:
-      it: A pezzi o con muffa
-      en: Falling apart or mouldy
-    qualifiers: [broken, dirty]
-    streamId: residual
-    steps: [close-in-bag]
-    basis:
-      principle: no-separate-collection
   - when:
       it: Con luci nella suola
       en: With lights in the sole
@@ -38,3 +29,4 @@ cases:
         en: Do not cut the sole open.
     basis:
       principle: electrical
+warnings: [ruined-textile]

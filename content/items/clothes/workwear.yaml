@@ -18,17 +18,10 @@ cases:
     basis:
       source: weekend-march-2026
   - when:
-      it: Con sporco o muffa
-      en: Soiled or mouldy
-    qualifiers: [dirty]
-    streamId: residual
-    steps: [close-in-bag]
-    basis:
-      principle: no-separate-collection
-  - when:
       it: Intrisi di vernice o solvente
       en: Soaked in paint or solvent
     streamId: hazardous
     steps: [close-in-bag]
     basis:
       principle: paint-solvents
+warnings: [ruined-textile]

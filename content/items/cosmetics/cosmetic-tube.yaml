@@ -10,21 +10,13 @@ keywords:
 frequency: 2
 cases:
   - when:
-      it: Contenitore di plastica vuoto
-      en: Empty plastic container
-    qualifiers: [empty, plastic]
+      it: Tubetto vuoto
+      en: Empty tube
+    qualifiers: [empty]
     streamId: plastic-metal
     steps: [empty]
     basis:
       principle: plastic-packaging
-  - when:
-      it: Tubetto di alluminio vuoto
-      en: Empty aluminium tube
-    qualifiers: [empty, metal]
-    streamId: plastic-metal
-    steps: [empty]
-    basis:
-      principle: aluminium-packaging
   - when:
       it: Con prodotto dentro
       en: With product left

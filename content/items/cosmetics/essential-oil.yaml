@@ -18,11 +18,11 @@ cases:
     basis:
       principle: paint-solvents
   - when:
-      it: Contenitore di vetro vuoto
-      en: Empty glass container
+      it: Vuoto, di vetro
+      en: Empty, glass
     qualifiers: [empty, glass]
     streamId: glass
-    steps: [remove-cap]
+    steps: [only-if-empty, remove-cap]
     basis:
       principle: glass-packaging
 warnings: [never-drain]

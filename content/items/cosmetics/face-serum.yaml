@@ -10,29 +10,21 @@ keywords:
 frequency: 2
 cases:
   - when:
-      it: Contenitore di vetro vuoto
-      en: Empty glass container
+      it: Vuoto, di vetro
+      en: Empty, glass
     qualifiers: [empty, glass]
     streamId: glass
     steps: [remove-cap]
     basis:
       principle: glass-packaging
   - when:
-      it: Contenitore di plastica vuoto
-      en: Empty plastic container
+      it: Vuoto, di plastica
+      en: Empty, plastic
     qualifiers: [empty, plastic]
     streamId: plastic-metal
     steps: [empty]
     basis:
       principle: plastic-packaging
-  - when:
-      it: Con prodotto dentro
-      en: With product left
-    qualifiers: [full]
-    streamId: residual
-    steps: [keep-closed]
-    basis:
-      principle: no-separate-collection
 parts:
   - name:
       it: Contagocce
@@ -40,3 +32,4 @@ parts:
     streamId: residual
     basis:
       principle: no-separate-collection
+warnings: [leftover-is-residual]

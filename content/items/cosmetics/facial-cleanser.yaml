@@ -9,19 +9,8 @@ keywords:
   en: [face wash, skin toner]
 frequency: 2
 cases:
-  - when:
-      it: Contenitore vuoto
-      en: Empty container
-    qualifiers: [empty]
-    streamId: plastic-metal
+  - streamId: plastic-metal
     steps: [empty-rinse]
     basis:
       principle: plastic-packaging
-  - when:
-      it: Con prodotto dentro
-      en: With product left
-    qualifiers: [full]
-    streamId: residual
-    steps: [keep-closed]
-    basis:
-      principle: no-separate-collection
+warnings: [leftover-is-residual]

@@ -7,8 +7,7 @@ synonyms:
 frequency: 1
 cases:
   - streamId: residual
-    steps: [close-in-bag]
+    steps: [never-flush]
     basis:
       principle: no-separate-collection
 parts: [outer-plastic-pack]
-warnings: [never-flush]

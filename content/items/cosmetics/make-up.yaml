@@ -21,8 +21,8 @@ cases:
     basis:
       principle: no-separate-collection
   - when:
-      it: Contenitore di plastica vuoto
-      en: Empty plastic container
+      it: Vuoto, di plastica
+      en: Empty, plastic
     qualifiers: [empty, plastic]
     keywords:
       it: [contenitori per cosmetici]
@@ -32,8 +32,8 @@ cases:
     basis:
       principle: plastic-packaging
   - when:
-      it: Contenitore di vetro vuoto
-      en: Empty glass container
+      it: Vuoto, di vetro
+      en: Empty, glass
     qualifiers: [empty, glass]
     streamId: glass
     steps: [remove-cap]

@@ -10,9 +10,8 @@ keywords:
 frequency: 2
 cases:
   - streamId: residual
-    steps: [no-need-to-dismantle]
+    steps:
+      - it: Non si ricicla, di qualunque materiale sia.
+        en: It is not recycled, whatever it is made of.
     basis:
       principle: no-separate-collection
-warnings:
-  - it: Anche se è di cartone, vetro o metallo, non si differenzia.
-    en: It is not recycled, even if made of card, glass or metal.

@@ -10,9 +10,12 @@ keywords:
 frequency: 2
 cases:
   - when:
-      it: Con prodotto dentro
-      en: With product left
+      it: Con smalto, anche secco
+      en: With polish, even dried
     qualifiers: [full]
+    keywords:
+      it: [smalto secco]
+      en: [dried nail polish]
     streamId: hazardous
     steps: [keep-closed, flammable-product]
     basis:
@@ -20,7 +23,7 @@ cases:
   - when:
       it: Boccetta vuota e pulita
       en: Empty, clean bottle
-    qualifiers: [empty, clean]
+    qualifiers: [empty]
     streamId: glass
     steps:
       - it: Togli il tappo con il pennellino.

@@ -10,8 +10,7 @@ keywords:
 frequency: 2
 cases:
   - streamId: residual
-    steps: [close-in-bag]
+    steps: [never-flush]
     basis:
       principle: no-separate-collection
 parts: [outer-plastic-pack]
-warnings: [never-flush]

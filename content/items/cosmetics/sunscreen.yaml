@@ -18,8 +18,8 @@ cases:
     basis:
       source: corepla-2019
   - when:
-      it: Con prodotto dentro
-      en: With product left
+      it: Avanzata, non in bomboletta
+      en: Left over, not an aerosol
     qualifiers: [full]
     streamId: residual
     steps: [keep-closed]
@@ -27,10 +27,11 @@ cases:
       principle: no-separate-collection
   - when:
       it: Bomboletta non vuota
-      en: Aerosol that is not empty
+      en: Aerosol, not empty
+    qualifiers: [full, metal]
     keywords:
-      it: [solare spray non finito]
-      en: [leftover sunscreen aerosol]
+      it: [solare spray non finito, solare spray pieno, crema solare spray piena]
+      en: [leftover sunscreen aerosol, full sunscreen spray]
     streamId: hazardous
     steps: [refit-cap]
     basis:

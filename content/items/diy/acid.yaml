@@ -10,9 +10,12 @@ keywords:
 frequency: 1
 cases:
   - when:
-      it: Con prodotto rimasto
+      it: Con prodotto dentro
       en: With product left
     qualifiers: [full]
+    keywords:
+      it: [Acido della batteria, elettrolita]
+      en: [Battery acid, battery electrolyte]
     streamId: hazardous
     steps: [keep-closed, never-mix, carry-upright]
     basis:
@@ -22,7 +25,7 @@ cases:
       en: Empty container
     qualifiers: [empty]
     streamId: plastic-metal
-    steps: [only-empty-dry, hazard-symbol-doubt]
+    steps: [only-if-empty, hazard-symbol-doubt]
     basis:
       principle: plastic-packaging
 warnings: [corrosive-product, never-drain]

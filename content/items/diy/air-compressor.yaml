@@ -11,8 +11,8 @@ frequency: 1
 cases:
   - streamId: electricals
     steps:
-      - it: Scarica tutta l'aria dal serbatoio.
-        en: Release all the air from the tank.
+      - it: Se ha un serbatoio d'aria, scaricalo.
+        en: If it has an air tank, release the pressure.
       - it: Se contiene olio, trasportalo in piedi.
         en: If it holds oil, carry it upright.
     basis:

@@ -2,8 +2,8 @@ name:
   it: Prodotto chimico
   en: Chemical
 synonyms:
-  it: [sostanze chimiche, reagenti]
-  en: [chemical product, reagents]
+  it: [sostanze chimiche]
+  en: [chemical product]
 keywords:
   it: [prodotti tossici, prodotti infiammabili, prodotti corrosivi, contenitori T e F]
   en: [toxic product, flammable liquid, corrosives]
@@ -20,8 +20,8 @@ cases:
       it: Sconosciuto o da laboratorio
       en: Unknown or from a laboratory
     keywords:
-      it: [liquido sconosciuto, formaldeide]
-      en: [unknown liquid, lab chemicals, formaldehyde]
+      it: [liquido sconosciuto, formaldeide, reagenti, reagenti chimici]
+      en: [unknown liquid, lab chemicals, formaldehyde, reagents, chemical reagents]
     streamId: ask-ama
     steps:
       - it: Non aprire, annusare né travasare.

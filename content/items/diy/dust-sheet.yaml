@@ -9,20 +9,8 @@ keywords:
   en: [tarp, drop cloth, vapour barrier]
 frequency: 1
 cases:
-  - when:
-      it: Sta in un sacchetto
-      en: Fits in a bin bag
-    qualifiers: [small]
-    streamId: residual
-    steps: [fold-up-and-tie]
+  - streamId: residual
+    steps: [fold-and-tie]
     basis:
       principle: plastic-object
-  - when:
-      it: Non sta in un sacchetto
-      en: Too big for a bag
-    qualifiers: [large]
-    streamId: bulky
-    steps: [fold-up-and-tie]
-    basis:
-      principle: bulky-object
-warnings: [not-packaging]
+warnings: [not-packaging, bulky-if-oversized]

@@ -10,7 +10,7 @@ keywords:
 frequency: 1
 cases:
   - when:
-      it: Con prodotto rimasto
+      it: Con prodotto dentro
       en: With product left
     qualifiers: [full]
     streamId: hazardous

@@ -12,7 +12,7 @@ cases:
   - when:
       it: Bomboletta, anche usata
       en: The can, even used
-    qualifiers: [full]
+    qualifiers: [full, empty]
     streamId: hazardous
     steps: [refit-cap, never-pierce]
     basis:

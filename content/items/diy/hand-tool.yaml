@@ -22,8 +22,8 @@ cases:
       en: Pocket-size
     qualifiers: [small]
     keywords:
-      it: [punteruolo, succhiello]
-      en: [awl, gimlet]
+      it: [punteruolo, succhiello, cacciavite di precisione]
+      en: [awl, gimlet, precision screwdriver]
     streamId: residual
     steps: [wrap-sharp]
     basis:

@@ -10,7 +10,7 @@ keywords:
 frequency: 1
 cases:
   - streamId: bulky
-    steps: [fold-up-and-tie]
+    steps: [fold-and-tie]
     homePickup: true
     basis:
       principle: bulky-object

@@ -10,19 +10,19 @@ keywords:
 frequency: 1
 cases:
   - when:
-      it: Con prodotto rimasto
-      en: With product left
+      it: Bomboletta non vuota
+      en: Aerosol, not empty
     qualifiers: [full]
     streamId: hazardous
     steps: [refit-cap]
     basis:
       principle: pressurised-gas
   - when:
-      it: Contenitore vuoto
-      en: Empty container
+      it: Bomboletta del tutto vuota
+      en: Completely empty aerosol
     qualifiers: [empty]
     streamId: plastic-metal
-    steps: [only-empty-dry, hazard-symbol-doubt]
+    steps: [check-no-gas-left, hazard-symbol-doubt]
     basis:
       principle: steel-packaging
 warnings: [never-pierce]

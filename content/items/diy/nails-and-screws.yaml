@@ -9,24 +9,11 @@ keywords:
   en: [bolts, rivets, metal washers, fasteners, hardware, screw hooks, metal spring]
 frequency: 2
 cases:
-  - when:
-      it: Pochi pezzi
-      en: A few pieces
-    qualifiers: [small]
-    streamId: residual
+  - streamId: residual
     steps:
       - it: "Chiudili in una scatolina: pungono."
         en: "Shut them in a small box: they are sharp."
+      - many-pieces-to-centre
     basis:
       principle: no-separate-collection
-  - when:
-      it: Molti o grandi
-      en: Many or large
-    qualifiers: [large]
-    streamId: bulky
-    steps:
-      - it: Raccoglili in un secchio o in un barattolo.
-        en: Gather them in a bucket or tin.
-    basis:
-      principle: wood-metal-object
 warnings: [not-packaging]

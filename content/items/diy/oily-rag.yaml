@@ -10,9 +10,7 @@ keywords:
 frequency: 1
 cases:
   - streamId: hazardous
-    steps:
-      - it: Chiudi in un barattolo di metallo.
-        en: Seal it in a metal tin.
+    steps: [seal-in-tin]
     basis:
       principle: paint-solvents
 warnings: [flammable-product]

@@ -11,7 +11,7 @@ cases:
       en: Pocket-size
     qualifiers: [small]
     streamId: residual
-    steps: [check-no-battery]
+    steps: [object-not-packaging]
     basis:
       principle: no-separate-collection
   - when:
@@ -25,4 +25,3 @@ cases:
     steps: [donate]
     basis:
       principle: wood-metal-object
-warnings: [not-packaging]

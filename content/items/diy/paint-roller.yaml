@@ -14,9 +14,7 @@ cases:
       en: Clean or dried
     qualifiers: [clean]
     streamId: residual
-    steps:
-      - it: Lascia seccare del tutto.
-        en: Let it dry out completely.
+    steps: [dry-out]
     basis:
       principle: no-separate-collection
   - when:

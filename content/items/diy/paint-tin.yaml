@@ -25,7 +25,7 @@ cases:
       en: Empty container
     qualifiers: [empty]
     streamId: plastic-metal
-    steps: [only-empty-dry, hazard-symbol-doubt]
+    steps: [only-if-empty, hazard-symbol-doubt]
     basis:
       principle: steel-packaging
 warnings:

@@ -14,18 +14,17 @@ cases:
       en: Clean or dried
     qualifiers: [clean]
     streamId: residual
-    steps:
-      - it: Lascia asciugare le setole.
-        en: Let the bristles dry.
+    steps: [dry-out]
     basis:
       principle: no-separate-collection
   - when:
       it: Intriso di vernice o solvente
       en: Wet with paint or solvent
     qualifiers: [dirty]
+    keywords:
+      it: [pennello con vernice fresca]
+      en: []
     streamId: hazardous
-    steps:
-      - it: Chiudilo in un barattolo.
-        en: Seal it in a tin.
+    steps: [seal-in-tin]
     basis:
       principle: paint-solvents

@@ -10,7 +10,7 @@ keywords:
 frequency: 1
 cases:
   - streamId: electricals
-    steps: [remove-batteries, remove-blade]
+    steps: [detach-battery-pack, remove-blade]
     basis:
       principle: electrical
 parts: [batteries]

@@ -21,8 +21,6 @@ cases:
       it: Intrisi di solventi o pesticidi
       en: Soaked in solvent or pesticide
     streamId: hazardous
-    steps:
-      - it: Chiudili in un sacchetto robusto.
-        en: Seal them in a strong bag.
+    steps: [close-in-bag]
     basis:
       principle: paint-solvents

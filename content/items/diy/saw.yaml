@@ -27,6 +27,6 @@ cases:
       it: [sega circolare, seghetto alternativo, troncatrice]
       en: [circular saw, table saw, mitre saw, reciprocating saw]
     streamId: electricals
-    steps: [remove-blade, remove-batteries]
+    steps: [remove-blade, detach-battery-pack]
     basis:
       principle: electrical

@@ -23,9 +23,10 @@ cases:
   - when:
       it: Intrisa di olio o solvente
       en: Soaked in oil or solvent
+    keywords:
+      it: [segatura sporca di olio]
+      en: [oily sawdust]
     streamId: hazardous
-    steps:
-      - it: Chiudi in un barattolo di metallo.
-        en: Seal it in a metal tin.
+    steps: [seal-in-tin]
     basis:
       principle: paint-solvents

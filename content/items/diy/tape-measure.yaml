@@ -10,27 +10,15 @@ keywords:
 frequency: 1
 cases:
   - when:
-      it: Sta in un sacchetto
-      en: Fits in a bin bag
-    qualifiers: [small]
+      it: Senza pile
+      en: Without a battery
     streamId: residual
     steps: [check-no-battery]
     basis:
       principle: no-separate-collection
   - when:
-      it: Non sta in un sacchetto
-      en: Too big for a bag
-    qualifiers: [large]
-    keywords:
-      it: [staggia]
-      en: [straight edge]
-    streamId: bulky
-    steps: [donate]
-    basis:
-      principle: wood-metal-object
-  - when:
-      it: A corrente o a batteria
-      en: Mains or battery powered
+      it: A pile
+      en: Battery powered
     qualifiers: [electric]
     keywords:
       it: [metro laser, livella laser]
@@ -39,3 +27,4 @@ cases:
     steps: [remove-batteries, small-device-take-back]
     basis:
       principle: electrical
+warnings: [bulky-if-oversized]

@@ -9,20 +9,8 @@ keywords:
   en: [tool case, tackle box]
 frequency: 1
 cases:
-  - when:
-      it: Di plastica
-      en: Plastic
-    qualifiers: [plastic]
-    streamId: bulky
+  - streamId: bulky
     steps: [empty]
     basis:
-      principle: hard-plastic-object
-  - when:
-      it: Di legno o metallo
-      en: Wood or metal
-    qualifiers: [wood, metal]
-    streamId: bulky
-    steps: [empty]
-    basis:
-      principle: wood-metal-object
+      principle: bulky-object
 warnings: [not-packaging]

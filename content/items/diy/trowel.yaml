@@ -5,13 +5,13 @@ synonyms:
   it: [frattazzo, spatola per stucco]
   en: [putty knife, plastering float]
 keywords:
-  it: [cucchiara, raschietto, cofana]
-  en: [paint scraper, mortar pan]
+  it: [cucchiara, raschietto, cofana, staggia]
+  en: [paint scraper, mortar pan, straight edge]
 frequency: 1
 cases:
   - streamId: bulky
     steps:
-      - it: Gratta via la malta secca.
-        en: Scrape off dried mortar.
+      - it: Gratta via i residui secchi.
+        en: Scrape off any dried residue.
     basis:
       principle: wood-metal-object

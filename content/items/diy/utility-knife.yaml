@@ -11,8 +11,8 @@ frequency: 1
 cases:
   - streamId: residual
     steps:
-      - it: Ritrai la lama e fissala con nastro.
-        en: Retract the blade and tape it in place.
+      - it: Chiudi o copri la lama.
+        en: Close or cover the blade.
       - it: Chiudi le lame sciolte tra due cartoncini.
         en: Tape loose blades between two pieces of card.
     basis:

@@ -10,9 +10,6 @@ keywords:
 frequency: 1
 cases:
   - streamId: residual
-    steps:
-      - it: Sfila la vite, se si può riusare.
-        en: Take out the screw if it can be reused.
+    steps: [object-not-packaging]
     basis:
       principle: plastic-object
-warnings: [not-packaging]

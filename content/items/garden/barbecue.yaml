@@ -15,9 +15,10 @@ cases:
     qualifiers: [metal]
     streamId: bulky
     steps:
-      - cool
-      - it: Togli cenere, grasso e, se c'è, la bombola.
-        en: Remove ash, grease and any gas cylinder.
+      - it: Se è a gas, chiudi e stacca la bombola.
+        en: Shut off and detach any gas cylinder.
+      - it: A freddo, togli cenere e grasso.
+        en: Once it is cold, remove ash and grease.
     homePickup: true
     basis:
       principle: bulky-object

@@ -21,6 +21,6 @@ cases:
       it: [elettrosega]
       en: [cordless chainsaw]
     streamId: electricals
-    steps: [remove-blade, remove-batteries]
+    steps: [remove-blade, detach-battery-pack]
     basis:
       principle: electrical

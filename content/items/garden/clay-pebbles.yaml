@@ -9,19 +9,10 @@ keywords:
   en: [perlite, LECA]
 frequency: 1
 cases:
-  - when:
-      it: Piccole quantità
-      en: Small amounts
-    qualifiers: [small]
-    streamId: residual
+  - streamId: residual
     steps: [bag-against-dust]
     basis:
       principle: no-separate-collection
-  - when:
-      it: A sacchi
-      en: Sackfuls
-    qualifiers: [large]
-    streamId: rubble
-    steps: [sturdy-sacks]
-    basis:
-      principle: rubble
+warnings:
+  - it: In grandi quantità va al centro di raccolta, con i calcinacci.
+    en: Large amounts go to a collection centre, with rubble.

@@ -12,8 +12,8 @@ cases:
   - streamId: bulky
     steps:
       - tie-in-bundles
-      - it: Togli il cemento dai pali.
-        en: Knock the concrete off the posts.
+      - it: Se ci sono pali, togli il cemento.
+        en: Knock the concrete off any posts.
     homePickup: true
     basis:
       principle: wood-metal-object

@@ -10,7 +10,7 @@ keywords:
 frequency: 1
 cases:
   - when:
-      it: Sta in un sacchetto
+      it: Entra in un sacco
       en: Fits in a bin bag
     qualifiers: [small]
     streamId: residual
@@ -18,8 +18,8 @@ cases:
     basis:
       principle: plastic-object
   - when:
-      it: Non sta in un sacchetto
-      en: Too big for a bag
+      it: Non entra in un sacco
+      en: Too big for a bin bag
     qualifiers: [large]
     keywords:
       it: [avvolgitubo]

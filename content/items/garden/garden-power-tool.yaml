@@ -14,15 +14,15 @@ cases:
       en: Mains or battery powered
     qualifiers: [electric]
     streamId: electricals
-    steps: [remove-batteries, remove-blade]
+    steps: [detach-battery-pack, remove-blade]
     basis:
       principle: electrical
   - when:
       it: Con motore a scoppio
       en: With a petrol engine
     keywords:
-      it: [decespugliatore a scoppio]
-      en: [petrol strimmer, gas trimmer]
+      it: [decespugliatore a scoppio, decespugliatore a benzina, tagliasiepi a scoppio]
+      en: [petrol strimmer, gas trimmer, gas leaf blower]
     streamId: ask-ama
     steps: [keep-tank-closed, report-fuel-left]
     basis:

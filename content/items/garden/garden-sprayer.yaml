@@ -29,6 +29,6 @@ cases:
       en: Clean, battery powered
     qualifiers: [electric]
     streamId: electricals
-    steps: [remove-batteries]
+    steps: [detach-battery-pack]
     basis:
       principle: electrical

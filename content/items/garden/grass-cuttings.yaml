@@ -11,8 +11,7 @@ frequency: 2
 cases:
   - streamId: garden
     steps:
-      - it: Togli sassi, plastica e legacci.
-        en: Pick out stones, plastic and ties.
+      - remove-stones-plastic
       - it: "Falla appassire: pesa e ingombra meno."
         en: "Let it wilt: it gets lighter and smaller."
     basis:

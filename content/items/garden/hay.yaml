@@ -14,9 +14,7 @@ cases:
       en: Clean
     qualifiers: [clean]
     streamId: garden
-    steps:
-      - it: Togli sassi, plastica e legacci.
-        en: Pick out stones, plastic and ties.
+    steps: [remove-stones-plastic]
     basis:
       principle: garden-waste
   - when:

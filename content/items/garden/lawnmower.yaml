@@ -18,7 +18,7 @@ cases:
       en: [robot mower]
     streamId: electricals
     steps:
-      - remove-batteries
+      - detach-battery-pack
       - it: Svuota il cesto dell'erba.
         en: Empty the grass box.
     homePickup: true
@@ -28,7 +28,7 @@ cases:
       it: Con motore a scoppio
       en: With a petrol engine
     keywords:
-      it: [tosaerba a benzina, trattorino, motozappa]
+      it: [tosaerba a benzina, trattorino, motozappa, tosaerba a scoppio, tagliaerba a scoppio, tagliaerba a benzina]
       en: [petrol mower, gas lawn mower, riding mower, rototiller, snowblower]
     streamId: ask-ama
     steps: [keep-tank-closed, report-fuel-left]

@@ -14,9 +14,7 @@ cases:
       en: Small amounts
     qualifiers: [small]
     streamId: organic
-    steps:
-      - it: Togli sassi, plastica e legacci.
-        en: Pick out stones, plastic and ties.
+    steps: [remove-stones-plastic]
     basis:
       source: ama-organic
   - when:
@@ -24,8 +22,6 @@ cases:
       en: Sackfuls from a garden
     qualifiers: [large]
     streamId: garden
-    steps:
-      - it: Togli sassi, plastica e legacci.
-        en: Pick out stones, plastic and ties.
+    steps: [remove-stones-plastic]
     basis:
       principle: garden-waste

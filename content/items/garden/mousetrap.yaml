@@ -19,6 +19,9 @@ cases:
   - when:
       it: Con esca avvelenata
       en: With poison bait
+    keywords:
+      it: [trappola per topi con veleno]
+      en: [poison bait trap]
     streamId: hazardous
     steps: [keep-closed]
     basis:

@@ -10,8 +10,6 @@ keywords:
 frequency: 1
 cases:
   - streamId: garden
-    steps:
-      - it: Togli sassi, plastica e legacci.
-        en: Pick out stones, plastic and ties.
+    steps: [remove-stones-plastic]
     basis:
       principle: garden-waste

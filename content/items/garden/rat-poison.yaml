@@ -16,4 +16,4 @@ cases:
         en: Pick up bait with gloves and seal it in a jar.
     basis:
       principle: paint-solvents
-warnings: [poisonous-product]
+warnings: [away-from-children-pets]

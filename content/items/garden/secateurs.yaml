@@ -22,6 +22,6 @@ cases:
       en: Mains or battery powered
     qualifiers: [electric]
     streamId: electricals
-    steps: [remove-batteries]
+    steps: [detach-battery-pack]
     basis:
       principle: electrical

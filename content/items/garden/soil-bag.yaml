@@ -10,6 +10,6 @@ keywords:
 frequency: 2
 cases:
   - streamId: plastic-metal
-    steps: [empty, shake-off-soil]
+    steps: [empty]
     basis:
       principle: plastic-packaging

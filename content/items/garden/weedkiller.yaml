@@ -10,7 +10,7 @@ keywords:
 frequency: 1
 cases:
   - when:
-      it: Con prodotto rimasto
+      it: Con prodotto dentro
       en: With product left
     qualifiers: [full]
     streamId: hazardous
@@ -22,7 +22,7 @@ cases:
       en: Empty container
     qualifiers: [empty]
     streamId: plastic-metal
-    steps: [only-empty-dry, hazard-symbol-doubt]
+    steps: [only-if-empty, hazard-symbol-doubt]
     basis:
       principle: plastic-packaging
-warnings: [poisonous-product, never-drain]
+warnings: [away-from-children-pets, never-drain]

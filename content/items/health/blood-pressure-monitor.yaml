@@ -36,6 +36,6 @@ cases:
       it: [sfigmomanometro aneroide]
       en: [aneroid sphygmomanometer]
     streamId: residual
-    steps: [no-need-to-dismantle]
+    steps: [donate]
     basis:
       principle: no-separate-collection

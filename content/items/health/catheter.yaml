@@ -11,8 +11,8 @@ frequency: 2
 cases:
   - streamId: residual
     steps:
-      - it: Svuota la sacca nel WC.
-        en: Empty the bag into the toilet.
+      - it: Se c'è una sacca, svuotala nel WC.
+        en: Empty any bag into the toilet.
       - close-in-bag
     basis:
       principle: no-separate-collection

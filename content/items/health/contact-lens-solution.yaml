@@ -4,25 +4,14 @@ name:
 synonyms:
   it: [soluzione per lenti]
   en: [lens solution bottle]
+keywords:
+  it: [blister delle lenti a contatto]
+  en: [contact lens blister]
 frequency: 2
 cases:
-  - when:
-      it: Contenitore vuoto
-      en: Empty container
-    qualifiers: [empty]
-    keywords:
-      it: [blister delle lenti a contatto]
-      en: [contact lens blister]
-    streamId: plastic-metal
+  - streamId: plastic-metal
     steps: [empty]
     basis:
       principle: plastic-packaging
-  - when:
-      it: Con prodotto dentro
-      en: With product left
-    qualifiers: [full]
-    streamId: residual
-    steps: [keep-closed]
-    basis:
-      principle: no-separate-collection
 parts: [card-box]
+warnings: [leftover-is-residual]

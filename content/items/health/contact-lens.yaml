@@ -10,7 +10,7 @@ keywords:
 frequency: 3
 cases:
   - streamId: residual
-    steps: [close-in-bag]
+    steps: [never-drain]
     basis:
       principle: plastic-object
 parts:
@@ -21,4 +21,3 @@ parts:
     basis:
       principle: plastic-packaging
   - card-box
-warnings: [never-drain]

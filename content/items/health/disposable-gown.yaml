@@ -5,8 +5,8 @@ synonyms:
   it: [camice usa e getta]
   en: [isolation gown]
 keywords:
-  it: [copriscarpe, calzari monouso, visiera protettiva, tessuto non tessuto monouso]
-  en: [shoe covers, overshoes, face shield]
+  it: [copriscarpe, calzari monouso, visiera protettiva, tessuto non tessuto monouso, coperta isotermica]
+  en: [shoe covers, overshoes, face shield, emergency foil blanket]
 frequency: 1
 cases:
   - streamId: residual

@@ -30,10 +30,10 @@ cases:
     basis:
       source: medicines-2025
   - when:
-      it: Contenitore di vetro vuoto
-      en: Empty glass container
+      it: Vuoto, di vetro
+      en: Empty, glass
     qualifiers: [empty, glass]
     streamId: glass
-    steps: [remove-cap]
+    steps: [only-if-empty, remove-cap]
     basis:
       principle: glass-packaging

@@ -9,8 +9,23 @@ keywords:
   en: [douche]
 frequency: 1
 cases:
-  - streamId: residual
-    steps: [empty]
+  - when:
+      it: Vuota
+      en: Empty
+    qualifiers: [empty]
+    streamId: residual
+    steps: [close-in-bag]
     basis:
       principle: no-separate-collection
+  - when:
+      it: Con farmaco dentro
+      en: With medicine left
+    qualifiers: [full]
+    keywords:
+      it: [clistere scaduto]
+      en: [expired enema]
+    streamId: medicines
+    steps: [unbox-keep-closed]
+    basis:
+      principle: medicines
 warnings: [not-packaging]

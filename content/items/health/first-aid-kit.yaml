@@ -4,9 +4,6 @@ name:
 synonyms:
   it: [kit di primo soccorso]
   en: [first aid box]
-keywords:
-  it: [coperta isotermica]
-  en: [emergency foil blanket]
 frequency: 1
 cases:
   - streamId: residual

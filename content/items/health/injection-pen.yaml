@@ -2,13 +2,13 @@ name:
   it: Penna per insulina
   en: Insulin pen
 synonyms:
-  it: [penna per iniezioni, autoiniettore]
-  en: [injection pen, auto-injector]
+  it: [penna per iniezioni]
+  en: [injection pen]
 frequency: 2
 cases:
   - when:
-      it: Senza ago
-      en: Without the needle
+      it: Con ago svitabile
+      en: With a removable needle
     keywords:
       it: [insulina, cartuccia di insulina, Ozempic]
       en: [insulin, insulin cartridge, Ozempic]
@@ -22,8 +22,8 @@ cases:
       it: Con ago fisso
       en: With a fixed needle
     keywords:
-      it: [penna di adrenalina]
-      en: [EpiPen, adrenaline pen]
+      it: [penna di adrenalina, autoiniettore]
+      en: [EpiPen, adrenaline pen, auto-injector]
     streamId: ask-ama
     steps:
       - use-rigid-container

@@ -7,22 +7,22 @@ synonyms:
 frequency: 2
 cases:
   - when:
-      it: Contenitore di vetro vuoto
-      en: Empty glass container
+      it: Vuoto, di vetro
+      en: Empty, glass
     qualifiers: [empty, glass]
     streamId: glass
-    steps: [remove-cap]
+    steps: [only-if-empty, remove-cap]
     basis:
       principle: glass-packaging
   - when:
-      it: Contenitore di plastica vuoto
-      en: Empty plastic container
+      it: Vuoto, di plastica
+      en: Empty, plastic
     qualifiers: [empty, plastic]
     keywords:
       it: [tubetto delle compresse effervescenti, barattolo delle pillole]
       en: [pill bottle, prescription bottle, vitamin bottle]
     streamId: plastic-metal
-    steps: [empty]
+    steps: [only-if-empty]
     basis:
       principle: plastic-packaging
   - when:

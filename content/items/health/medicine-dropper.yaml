@@ -10,7 +10,9 @@ keywords:
 frequency: 1
 cases:
   - streamId: residual
-    steps: [empty-rinse]
+    steps:
+      - it: Controlla che non resti farmaco.
+        en: Check that no medicine is left in it.
     basis:
       principle: no-separate-collection
 warnings: [not-glass]

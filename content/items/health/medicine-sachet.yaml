@@ -25,7 +25,7 @@ cases:
     qualifiers: [empty]
     streamId: residual
     steps:
-      - empty
+      - only-if-empty
       - it: Se l'etichetta indica una raccolta, segui quella.
         en: If the label names a collection, follow it.
     basis:

@@ -5,8 +5,8 @@ synonyms:
   it: [medicinali, medicine, farmaci]
   en: [medicine, medication, prescription drugs]
 keywords:
-  it: [medicinali scaduti, antibiotico, antidolorifico, antinfiammatorio, cortisone, antistaminico, prodotti omeopatici, psicofarmaci]
-  en: [drugs, pharmaceuticals, antibiotics, painkillers, antihistamines, over-the-counter medication, homeopathic remedies]
+  it: [medicinali scaduti, antibiotico, antidolorifico, antinfiammatorio, cortisone, antistaminico, prodotti omeopatici, psicofarmaci, farmaci veterinari]
+  en: [drugs, pharmaceuticals, antibiotics, painkillers, antihistamines, over-the-counter medication, homeopathic remedies, pet medication]
 frequency: 2
 cases:
   - streamId: medicines

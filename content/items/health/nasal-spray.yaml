@@ -18,24 +18,25 @@ cases:
     basis:
       source: medicines-2025
   - when:
-      it: Contenitore di plastica vuoto
-      en: Empty plastic container
+      it: Vuoto, di plastica
+      en: Empty, plastic
     qualifiers: [empty, plastic]
     streamId: plastic-metal
-    steps: [empty]
+    steps: [only-if-empty]
     basis:
       principle: plastic-packaging
   - when:
-      it: Contenitore di vetro vuoto
-      en: Empty glass container
+      it: Vuoto, di vetro
+      en: Empty, glass
     qualifiers: [empty, glass]
     streamId: glass
-    steps: [remove-cap]
+    steps: [only-if-empty, remove-cap]
     basis:
       principle: glass-packaging
   - when:
       it: Bomboletta salina non vuota
       en: Saline aerosol, not empty
+    qualifiers: [full]
     keywords:
       it: [spray di acqua di mare]
       en: [seawater nasal aerosol]

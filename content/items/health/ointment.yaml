@@ -18,19 +18,11 @@ cases:
     basis:
       source: medicines-2025
   - when:
-      it: Tubetto di alluminio vuoto
-      en: Empty aluminium tube
-    qualifiers: [empty, metal]
+      it: Tubetto vuoto
+      en: Empty tube
+    qualifiers: [empty]
     streamId: plastic-metal
-    steps: [empty]
+    steps: [only-if-empty]
     basis:
       principle: aluminium-packaging
-  - when:
-      it: Contenitore di plastica vuoto
-      en: Empty plastic container
-    qualifiers: [empty, plastic]
-    streamId: plastic-metal
-    steps: [empty]
-    basis:
-      principle: plastic-packaging
 parts: [box-and-leaflet]

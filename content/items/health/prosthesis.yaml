@@ -19,6 +19,6 @@ cases:
       en: With electronics
     qualifiers: [electric]
     streamId: electricals
-    steps: [remove-batteries]
+    steps: [detach-battery-pack]
     basis:
       principle: electrical

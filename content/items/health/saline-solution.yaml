@@ -10,16 +10,16 @@ keywords:
 frequency: 2
 cases:
   - when:
-      it: Contenitore di plastica vuoto
-      en: Empty plastic container
+      it: Vuoto, di plastica
+      en: Empty, plastic
     qualifiers: [empty, plastic]
     streamId: plastic-metal
     steps: [empty]
     basis:
       principle: plastic-packaging
   - when:
-      it: Contenitore di vetro vuoto
-      en: Empty glass container
+      it: Vuoto, di vetro
+      en: Empty, glass
     qualifiers: [empty, glass]
     streamId: glass
     steps: [remove-cap]

@@ -10,7 +10,10 @@ keywords:
 frequency: 1
 cases:
   - streamId: residual
-    steps: [empty-into-toilet, close-in-bag]
+    steps:
+      - it: Svuota il contenuto nel WC.
+        en: Empty the contents into the toilet.
+      - close-in-bag
     basis:
       principle: plastic-object
 warnings: [not-packaging]

@@ -15,8 +15,8 @@ cases:
     basis:
       principle: no-separate-collection
   - when:
-      it: A pile o a corrente
-      en: Battery or mains powered
+      it: A pile
+      en: Battery powered
     qualifiers: [electric]
     streamId: electricals
     steps: [remove-batteries]

@@ -13,4 +13,4 @@ cases:
     steps: [return-if-on-loan, donate]
     homePickup: true
     basis:
-      principle: wood-metal-object
+      principle: bulky-object

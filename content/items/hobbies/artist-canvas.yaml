@@ -7,22 +7,18 @@ synonyms:
 frequency: 1
 cases:
   - when:
-      it: Sta in un sacchetto
+      it: Entra in un sacco
       en: Fits in a bin bag
     qualifiers: [small]
     streamId: residual
-    steps:
-      - it: Lascia asciugare il colore.
-        en: Let the paint dry.
+    steps: [dry-out]
     basis:
       principle: no-separate-collection
   - when:
-      it: Non sta in un sacchetto
-      en: Too big for a bag
+      it: Non entra in un sacco
+      en: Too big for a bin bag
     qualifiers: [large]
     streamId: bulky
-    steps:
-      - it: Lascia asciugare il colore.
-        en: Let the paint dry.
+    steps: [dry-out]
     basis:
       principle: bulky-object

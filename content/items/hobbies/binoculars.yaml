@@ -2,15 +2,15 @@ name:
   it: Binocolo
   en: Binoculars
 synonyms:
-  it: [cannocchiale, telescopio]
-  en: [telescope, spotting scope]
+  it: [cannocchiale]
+  en: [spotting scope]
 keywords:
   it: [microscopio]
   en: [microscope]
 frequency: 1
 cases:
   - when:
-      it: Sta in un sacchetto
+      it: Entra in un sacco
       en: Fits in a bin bag
     qualifiers: [small]
     streamId: residual
@@ -18,9 +18,12 @@ cases:
     basis:
       principle: no-separate-collection
   - when:
-      it: Non sta in un sacchetto
-      en: Too big for a bag
+      it: Non entra in un sacco
+      en: Too big for a bin bag
     qualifiers: [large]
+    keywords:
+      it: [telescopio]
+      en: [telescope]
     streamId: bulky
     steps: [check-no-battery, donate]
     basis:

@@ -2,8 +2,8 @@ name:
   it: Piccolo chimico
   en: Chemistry set
 synonyms:
-  it: [reagenti chimici, kit per esperimenti]
-  en: [chemical reagents, science kit]
+  it: [kit per esperimenti]
+  en: [science kit]
 keywords:
   it: [kit per cristalli]
   en: [crystal growing kit]

@@ -10,7 +10,7 @@ keywords:
 frequency: 1
 cases:
   - streamId: electricals
-    steps: [remove-batteries, remove-memory-card]
+    steps: [detach-battery-pack, remove-memory-card]
     basis:
       principle: electrical
 parts: [batteries]

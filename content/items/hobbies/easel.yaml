@@ -10,6 +10,6 @@ keywords:
 frequency: 1
 cases:
   - streamId: bulky
-    steps: [fold-up-and-tie]
+    steps: [fold-and-tie]
     basis:
       principle: wood-metal-object

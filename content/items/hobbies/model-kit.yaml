@@ -5,29 +5,17 @@ synonyms:
   it: [modellismo, miniatura]
   en: [model kit, miniatures]
 keywords:
-  it: [Warhammer]
-  en: [Airfix, Warhammer]
+  it: [Warhammer, diorama, veliero in miniatura]
+  en: [Airfix, Warhammer, diorama]
 frequency: 1
 cases:
   - when:
-      it: Sta in un sacchetto
-      en: Fits in a bin bag
-    qualifiers: [small]
+      it: Senza pile
+      en: Without a battery
     streamId: residual
     steps: [check-no-battery, donate]
     basis:
       principle: no-separate-collection
-  - when:
-      it: Non sta in un sacchetto
-      en: Too big for a bag
-    qualifiers: [large]
-    keywords:
-      it: [diorama, veliero in miniatura]
-      en: [diorama]
-    streamId: bulky
-    steps: [check-no-battery, donate]
-    basis:
-      principle: bulky-object
   - when:
       it: A corrente o a batteria
       en: Mains or battery powered
@@ -39,3 +27,4 @@ cases:
     steps: [remove-batteries]
     basis:
       principle: electrical
+warnings: [bulky-if-oversized]

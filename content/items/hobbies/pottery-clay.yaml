@@ -9,22 +9,11 @@ keywords:
   en: [clay, plaster mould]
 frequency: 1
 cases:
-  - when:
-      it: Pochi pezzi
-      en: A few pieces
-    qualifiers: [small]
-    streamId: residual
-    steps:
-      - it: Lascia seccare del tutto.
-        en: Let it dry out completely.
+  - streamId: residual
+    steps: [dry-out]
     basis:
       principle: no-separate-collection
-  - when:
-      it: Molti o grandi
-      en: Many or large
-    qualifiers: [large]
-    streamId: rubble
-    steps: [sturdy-sacks]
-    basis:
-      principle: rubble
-warnings: [never-drain]
+warnings:
+  - never-drain
+  - it: In grandi quantità va al centro di raccolta, con i calcinacci.
+    en: Large amounts go to a collection centre, with rubble.

@@ -10,21 +10,12 @@ keywords:
 frequency: 1
 cases:
   - when:
-      it: Tessuto pulito
-      en: Clean fabric
-    qualifiers: [clean]
+      it: Non elettrica
+      en: Not electric
     streamId: clothes
     steps: [clean-dry-bag]
     basis:
       source: weekend-march-2026
-  - when:
-      it: Con sporco o muffa
-      en: Soiled or mouldy
-    qualifiers: [dirty]
-    streamId: residual
-    steps: [close-in-bag]
-    basis:
-      principle: no-separate-collection
   - when:
       it: Elettrica
       en: Electric
@@ -35,3 +26,4 @@ cases:
         en: Fold it up with its lead and control.
     basis:
       principle: electrical
+warnings: [ruined-textile]

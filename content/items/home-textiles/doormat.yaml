@@ -9,22 +9,8 @@ keywords:
   en: [coir mat]
 frequency: 1
 cases:
-  - when:
-      it: Entra in un sacco
-      en: Fits a bin bag
-    qualifiers: [small]
-    streamId: residual
-    steps:
-      - it: Scuoti via la terra.
-        en: Shake out the dirt.
+  - streamId: residual
+    steps: [shake-off-soil]
     basis:
       principle: no-separate-collection
-  - when:
-      it: Non entra in un sacco
-      en: Too big for a bin bag
-    qualifiers: [large]
-    streamId: bulky
-    steps: [roll-and-tie]
-    basis:
-      principle: bulky-object
-warnings: [not-clothes-bin]
+warnings: [not-clothes-bin, bulky-if-oversized]

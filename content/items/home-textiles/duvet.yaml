@@ -9,26 +9,10 @@ keywords:
   en: [eiderdown]
 frequency: 1
 cases:
-  - when:
-      it: Tessuto pulito
-      en: Clean fabric
-    qualifiers: [clean]
-    streamId: clothes
+  - streamId: clothes
     steps: [clean-dry-bag, too-big-for-clothes-bin]
     basis:
       principle: textiles
-  - when:
-      it: Sporco, entra in un sacco
-      en: Soiled, fits a bin bag
-    qualifiers: [dirty]
-    streamId: residual
-    steps: [roll-and-tie]
-    basis:
-      principle: no-separate-collection
-  - when:
-      it: Sporco e voluminoso
-      en: Soiled and bulky
-    streamId: bulky
-    steps: [roll-and-tie]
-    basis:
-      principle: bulky-object
+warnings:
+  - it: Se è molto sporco o ammuffito va nell'indifferenziato, o tra gli ingombranti se non entra in un sacco.
+    en: If badly soiled or mouldy it is residual waste, or bulky waste if it does not fit in a bin bag.

@@ -11,7 +11,7 @@ cases:
       en: Scorched, greasy or silicone
     qualifiers: [dirty, broken, rubber]
     streamId: residual
-    steps: [no-need-to-dismantle]
+    steps: [not-clothes-bin]
     basis:
       principle: no-separate-collection
   - when:

@@ -11,7 +11,7 @@ frequency: 1
 cases:
   - when:
       it: Entra in un sacco
-      en: Fits a bin bag
+      en: Fits in a bin bag
     qualifiers: [small]
     streamId: residual
     steps:

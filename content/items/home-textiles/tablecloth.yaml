@@ -18,14 +18,6 @@ cases:
     basis:
       principle: textiles
   - when:
-      it: Con sporco o muffa
-      en: Soiled or mouldy
-    qualifiers: [dirty]
-    streamId: residual
-    steps: [close-in-bag]
-    basis:
-      principle: no-separate-collection
-  - when:
       it: Cerata o di plastica
       en: Oilcloth or plastic
     qualifiers: [plastic, coated]
@@ -36,3 +28,4 @@ cases:
     steps: [roll-and-tie]
     basis:
       principle: plastic-object
+warnings: [ruined-textile]

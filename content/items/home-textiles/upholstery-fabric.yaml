@@ -9,22 +9,11 @@ keywords:
   en: [cushion cover, chair cover]
 frequency: 1
 cases:
-  - when:
-      it: Tessuto pulito
-      en: Clean fabric
-    qualifiers: [clean]
-    streamId: clothes
+  - streamId: clothes
     steps:
       - it: Togli imbottitura, chiodi e graffette.
         en: Remove padding, tacks and staples.
       - clean-dry-bag
     basis:
       source: weekend-february-2026
-  - when:
-      it: Con sporco o muffa
-      en: Soiled or mouldy
-    qualifiers: [dirty]
-    streamId: residual
-    steps: [close-in-bag]
-    basis:
-      principle: no-separate-collection
+warnings: [ruined-textile]

@@ -10,8 +10,8 @@ keywords:
 frequency: 1
 cases:
   - when:
-      it: Non sta in un sacchetto
-      en: Too big for a bag
+      it: Non entra in un sacco
+      en: Too big for a bin bag
     qualifiers: [large]
     streamId: bulky
     steps:
@@ -22,7 +22,7 @@ cases:
     basis:
       principle: bulky-object
   - when:
-      it: Sta in un sacchetto
+      it: Entra in un sacco
       en: Fits in a bin bag
     qualifiers: [small]
     keywords:

@@ -10,9 +10,7 @@ keywords:
 frequency: 3
 cases:
   - streamId: residual
-    steps:
-      - it: Chiudila in un sacchetto robusto.
-        en: Tie it up in a strong bag.
+    steps: [close-in-bag]
     basis:
       source: cat-litter-2017
 warnings: [never-drain]

@@ -2,17 +2,20 @@ name:
   it: Antipulci
   en: Flea treatment
 synonyms:
-  it: [collare antipulci, antiparassitario per cani e gatti]
-  en: [flea collar, tick treatment]
+  it: [antiparassitario per cani e gatti]
+  en: [tick treatment]
 keywords:
-  it: [pipetta antipulci, antizecche, Frontline, Seresto, Advantix]
+  it: [pipetta antipulci, antizecche, Frontline, Advantix]
   en: [spot-on, flea powder, Frontline]
 frequency: 2
 cases:
   - when:
-      it: Con prodotto rimasto
-      en: With product left
+      it: Prodotto o collare usato
+      en: Product or used collar
     qualifiers: [full]
+    keywords:
+      it: [collare antipulci, Seresto, collare antipulci esaurito]
+      en: [flea collar, finished flea collar]
     streamId: hazardous
     steps:
       - keep-closed
@@ -25,7 +28,7 @@ cases:
       en: Empty container
     qualifiers: [empty]
     streamId: plastic-metal
-    steps: [only-empty-dry, hazard-symbol-doubt]
+    steps: [only-if-empty, hazard-symbol-doubt]
     basis:
       principle: plastic-packaging
 warnings: [never-drain]

@@ -7,15 +7,15 @@ synonyms:
 frequency: 1
 cases:
   - when:
-      it: Non sta in un sacchetto
-      en: Too big for a bag
+      it: Non entra in un sacco
+      en: Too big for a bin bag
     qualifiers: [large]
     streamId: bulky
     steps: [empty-rinse]
     basis:
       principle: hard-plastic-object
   - when:
-      it: Sta in un sacchetto
+      it: Entra in un sacco
       en: Fits in a bin bag
     qualifiers: [small]
     keywords:

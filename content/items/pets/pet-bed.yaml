@@ -11,7 +11,7 @@ cases:
       en: Soft and small
     qualifiers: [small, fabric]
     streamId: residual
-    steps: [fold-up-and-tie]
+    steps: [fold-and-tie]
     basis:
       principle: no-separate-collection
   - when:

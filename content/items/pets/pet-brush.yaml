@@ -21,9 +21,6 @@ cases:
       it: A corrente o a batteria
       en: Mains or battery powered
     qualifiers: [electric]
-    keywords:
-      it: []
-      en: []
     streamId: electricals
     steps: [remove-batteries, small-device-take-back]
     basis:

@@ -16,13 +16,13 @@ cases:
     streamId: bulky
     steps: [donate]
     basis:
-      principle: hard-plastic-object
+      principle: bulky-object
   - when:
       it: Morbido
       en: Soft
     qualifiers: [fabric]
     streamId: residual
-    steps: [fold-up-and-tie]
+    steps: [fold-and-tie]
     basis:
       principle: no-separate-collection
 warnings: [not-packaging]

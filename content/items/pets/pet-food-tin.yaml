@@ -10,9 +10,6 @@ keywords:
 frequency: 3
 cases:
   - streamId: plastic-metal
-    steps:
-      - empty
-      - it: "Spingi il coperchio all'interno: taglia."
-        en: "Push the lid inside: it is sharp."
+    steps: [empty, push-lid-inside]
     basis:
       source: ama-packaging

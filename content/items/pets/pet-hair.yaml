@@ -10,8 +10,6 @@ keywords:
 frequency: 3
 cases:
   - streamId: residual
-    steps:
-      - it: Chiudili in un sacchetto.
-        en: Tie it up in a bag.
+    steps: [close-in-bag]
     basis:
       principle: no-separate-collection

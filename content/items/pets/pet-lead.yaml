@@ -19,8 +19,8 @@ cases:
     basis:
       principle: no-separate-collection
   - when:
-      it: A corrente o a batteria
-      en: Mains or battery powered
+      it: A pile
+      en: Battery powered
     qualifiers: [electric]
     keywords:
       it: [collare GPS, collare luminoso]

@@ -10,9 +10,7 @@ keywords:
 frequency: 2
 cases:
   - streamId: residual
-    steps:
-      - it: Chiudila in un sacchetto robusto.
-        en: Tie it up in a strong bag.
+    steps: [close-in-bag]
     basis:
       principle: no-separate-collection
 warnings:

@@ -21,6 +21,9 @@ cases:
   - when:
       it: Autogonfiabile
       en: Self-inflating
+    keywords:
+      it: [giubbotto autogonfiabile]
+      en: [inflatable life jacket]
     streamId: ask-ama
     steps:
       - it: Non azionare la bomboletta.

@@ -18,6 +18,6 @@ cases:
       en: Mains or battery powered
     qualifiers: [electric]
     streamId: electricals
-    steps: [remove-batteries, built-in-battery]
+    steps: [detach-battery-pack, built-in-battery]
     basis:
       principle: electrical

@@ -6,19 +6,8 @@ synonyms:
   en: [bedroll]
 frequency: 1
 cases:
-  - when:
-      it: Pulito
-      en: Clean
-    qualifiers: [clean, intact]
-    streamId: clothes
+  - streamId: clothes
     steps: [clean-dry-bag]
     basis:
       principle: textiles
-  - when:
-      it: Sporco o ammuffito
-      en: Soiled or mouldy
-    qualifiers: [dirty]
-    streamId: residual
-    steps: [roll-and-tie]
-    basis:
-      principle: no-separate-collection
+warnings: [ruined-textile]

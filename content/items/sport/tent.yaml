@@ -9,21 +9,9 @@ keywords:
   en: [tent poles, tent pegs, camping gear]
 frequency: 1
 cases:
-  - when:
-      it: Completa di paleria
-      en: Complete with poles
-    qualifiers: [large]
-    streamId: bulky
+  - streamId: bulky
     steps:
       - it: Chiudi teli e paleria nella sacca.
         en: Pack the fabric and poles in their bag.
     basis:
       principle: bulky-object
-  - when:
-      it: Solo un piccolo telo
-      en: A small sheet only
-    qualifiers: [small]
-    streamId: residual
-    steps: [fold-up-and-tie]
-    basis:
-      principle: no-separate-collection

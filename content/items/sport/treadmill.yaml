@@ -10,7 +10,7 @@ keywords:
 frequency: 1
 cases:
   - streamId: electricals
-    steps: [fold-up-and-tie, appliance-take-back]
+    steps: [fold-and-tie, appliance-take-back]
     homePickup: true
     basis:
       principle: electrical

@@ -10,6 +10,6 @@ keywords:
 frequency: 1
 cases:
   - streamId: residual
-    steps: [donate, fold-up-and-tie]
+    steps: [donate, fold-and-tie]
     basis:
       principle: no-separate-collection

@@ -9,8 +9,19 @@ keywords:
   en: [Playmobil, Funko Pop, Happy Meal toy, toy dinosaur]
 frequency: 2
 cases:
-  - streamId: residual
+  - when:
+      it: Senza pile
+      en: Without a battery
+    streamId: residual
     steps: [check-no-battery, donate]
     basis:
       source: sorting-guide-2019
+  - when:
+      it: Con luci o suoni
+      en: With lights or sounds
+    qualifiers: [electric]
+    streamId: electricals
+    steps: [remove-batteries, small-device-take-back]
+    basis:
+      principle: electrical
 warnings: [not-packaging]

@@ -43,8 +43,8 @@ cases:
     basis:
       principle: wood-metal-object
   - when:
-      it: A corrente o a batteria
-      en: Mains or battery powered
+      it: A pile
+      en: Battery powered
     qualifiers: [electric]
     streamId: electricals
     steps: [remove-batteries, small-device-take-back]

@@ -17,8 +17,8 @@ cases:
     basis:
       source: minimo-impatto-2009
   - when:
-      it: A corrente o a batteria
-      en: Mains or battery powered
+      it: A pile
+      en: Battery powered
     qualifiers: [electric]
     keywords:
       it: [bambola parlante]

@@ -10,7 +10,6 @@ keywords:
 frequency: 1
 cases:
   - streamId: residual
-    steps: [take-apart, check-no-battery]
+    steps: [object-not-packaging, check-no-battery]
     basis:
       principle: plastic-object
-warnings: [not-packaging]

@@ -26,7 +26,7 @@ cases:
       en: [Power Wheels]
     streamId: electricals
     steps:
-      - remove-batteries
+      - detach-battery-pack
       - it: Se la batteria è al piombo, trattala come quella di un'auto.
         en: If the battery is lead-acid, treat it like a car battery.
     basis:

@@ -10,24 +10,15 @@ keywords:
 frequency: 2
 cases:
   - when:
-      it: Sta in un sacchetto
-      en: Fits in a bin bag
-    qualifiers: [small]
+      it: Senza pile
+      en: Without a battery
     streamId: residual
     steps: [check-no-battery, donate]
     basis:
       principle: no-separate-collection
   - when:
-      it: Non sta in un sacchetto
-      en: Too big for a bag
-    qualifiers: [large]
-    streamId: bulky
-    steps: [donate]
-    basis:
-      principle: bulky-object
-  - when:
-      it: A corrente o a batteria
-      en: Mains or battery powered
+      it: A pile
+      en: Battery powered
     qualifiers: [electric]
     keywords:
       it: [peluche sonoro]
@@ -36,3 +27,4 @@ cases:
     steps: [remove-batteries]
     basis:
       principle: electrical
+warnings: [bulky-if-oversized]

@@ -17,8 +17,8 @@ cases:
     basis:
       principle: no-separate-collection
   - when:
-      it: A corrente o a batteria
-      en: Mains or battery powered
+      it: A pile
+      en: Battery powered
     qualifiers: [electric]
     streamId: electricals
     steps: [remove-batteries, small-device-take-back]

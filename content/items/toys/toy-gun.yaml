@@ -17,8 +17,8 @@ cases:
     basis:
       source: sorting-guide-2019
   - when:
-      it: A corrente o a batteria
-      en: Mains or battery powered
+      it: Con luci o suoni
+      en: With lights or sounds
     qualifiers: [electric]
     keywords:
       it: [spada laser]

@@ -32,8 +32,8 @@ cases:
     basis:
       principle: electrical
   - when:
-      it: Non sta in un sacchetto
-      en: Too big for a bag
+      it: Non entra in un sacco
+      en: Too big for a bin bag
     qualifiers: [large]
     streamId: bulky
     steps: [take-apart]

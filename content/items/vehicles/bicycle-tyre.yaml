@@ -11,8 +11,8 @@ frequency: 1
 cases:
   - streamId: residual
     steps:
-      - fold-up-and-tie
-      - it: Se lo cambia il ciclista, chiedi di lasciarlo lì.
+      - fold-and-tie
+      - it: Se lo fai cambiare in negozio, chiedi di lasciarlo lì.
         en: If a bike shop replaces it, ask to leave it there.
     basis:
       principle: no-separate-collection

@@ -30,7 +30,7 @@ cases:
       en: [e-bike, pedelec]
     streamId: electricals
     steps:
-      - remove-batteries
+      - detach-battery-pack
       - it: Per la batteria chiedi al rivenditore o ad AMA.
         en: Ask the dealer or AMA about the battery.
     homePickup: true

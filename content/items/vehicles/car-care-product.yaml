@@ -10,7 +10,7 @@ keywords:
 frequency: 1
 cases:
   - when:
-      it: Con prodotto rimasto
+      it: Con prodotto dentro
       en: With product left
     qualifiers: [full]
     streamId: hazardous
@@ -22,12 +22,13 @@ cases:
       en: Empty container
     qualifiers: [empty]
     streamId: plastic-metal
-    steps: [only-empty-dry, hazard-symbol-doubt]
+    steps: [only-if-empty, hazard-symbol-doubt]
     basis:
       principle: plastic-packaging
   - when:
       it: Bomboletta non vuota
-      en: Aerosol with product left
+      en: Aerosol, not empty
+    qualifiers: [full]
     keywords:
       it: [lucida cruscotto, gonfia e ripara]
       en: [brake cleaner, carburetor cleaner]

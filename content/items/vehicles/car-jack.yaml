@@ -11,9 +11,8 @@ frequency: 1
 cases:
   - streamId: bulky
     steps:
-      - it: Abbassalo del tutto.
-        en: Lower it fully.
-      - it: "Se è idraulico, trasportalo in piedi: contiene olio."
-        en: "If it is hydraulic, carry it upright: it holds oil."
+      - donate
+      - it: "Se è idraulico, abbassalo e trasportalo in piedi: contiene olio."
+        en: "If it is hydraulic, lower it and carry it upright: it holds oil."
     basis:
       principle: wood-metal-object

@@ -9,19 +9,8 @@ keywords:
   en: [car floor mat, steering wheel cover, windscreen sunshade]
 frequency: 1
 cases:
-  - when:
-      it: Sta in un sacchetto
-      en: Fits in a bin bag
-    qualifiers: [small]
-    streamId: residual
+  - streamId: residual
     steps: [roll-and-tie]
     basis:
       principle: no-separate-collection
-  - when:
-      it: Non sta in un sacchetto
-      en: Too big for a bag
-    qualifiers: [large]
-    streamId: bulky
-    steps: [roll-and-tie]
-    basis:
-      principle: bulky-object
+warnings: [bulky-if-oversized]

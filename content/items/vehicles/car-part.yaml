@@ -5,8 +5,8 @@ synonyms:
   it: [pezzi di auto, ricambi moto]
   en: [auto parts, motorcycle parts]
 keywords:
-  it: [paraurti, marmitta, ammortizzatore, motore, portiera, frizione, alternatore, catalizzatore, specchietto retrovisore, fanale, sedile auto]
-  en: [bumper, exhaust, muffler, shock absorber, engine, alternator, catalytic converter, wing mirror, fender]
+  it: [paraurti, marmitta, ammortizzatore, motore, portiera, frizione, alternatore, catalizzatore, specchietto retrovisore, fanale, sedile auto, batteria di auto elettrica]
+  en: [bumper, exhaust, muffler, shock absorber, engine, alternator, catalytic converter, wing mirror, fender, EV battery]
 frequency: 1
 cases:
   - streamId: ask-ama

@@ -5,8 +5,8 @@ synonyms:
   it: [batteria del monopattino]
   en: [e-scooter battery]
 keywords:
-  it: [batteria e-bike, batteria di auto elettrica]
-  en: [hoverboard battery, EV battery]
+  it: [batteria e-bike]
+  en: [hoverboard battery]
 frequency: 1
 cases:
   - streamId: ask-ama

@@ -10,9 +10,7 @@ keywords:
 frequency: 1
 cases:
   - streamId: bulky
-    steps:
-      - it: Togli il grosso dello sporco.
-        en: Knock off the worst of the dirt.
+    steps: [donate]
     basis:
       principle: hard-plastic-object
 warnings: [not-packaging]

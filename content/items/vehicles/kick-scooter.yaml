@@ -14,7 +14,7 @@ cases:
       it: [hoverboard, Segway, monoruota]
       en: [e-scooter, hoverboard, Segway]
     streamId: electricals
-    steps: [remove-batteries, built-in-battery]
+    steps: [detach-battery-pack, built-in-battery]
     basis:
       principle: electrical
   - when:
@@ -25,6 +25,6 @@ cases:
       it: [monopattino a spinta]
       en: [kick scooter]
     streamId: bulky
-    steps: [fold-up-and-tie]
+    steps: [fold-and-tie]
     basis:
       principle: wood-metal-object

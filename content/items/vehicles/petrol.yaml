@@ -6,7 +6,7 @@ synonyms:
   en: [gasoline, diesel, fuel]
 keywords:
   it: [diesel, nafta]
-  en: [two-stroke mix]
+  en: [two-stroke mix, heating oil]
 frequency: 1
 cases:
   - streamId: ask-ama

@@ -24,6 +24,6 @@ cases:
       it: [calze da neve]
       en: [snow socks]
     streamId: residual
-    steps: [fold-up-and-tie]
+    steps: [fold-and-tie]
     basis:
       principle: no-separate-collection

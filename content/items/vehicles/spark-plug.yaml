@@ -10,6 +10,6 @@ keywords:
 frequency: 1
 cases:
   - streamId: residual
-    steps: [cool, ask-garage]
+    steps: [object-not-packaging, ask-garage]
     basis:
       principle: no-separate-collection
