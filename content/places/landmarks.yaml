@@ -137,6 +137,39 @@ campo-de-fiori:
   lon: 12.47248
   districtId: 1
   source: openstreetmap
+via-vittorio-veneto:
+  name: Via Vittorio Veneto
+  aliases: [Via Veneto]
+  lat: 41.90602
+  lon: 12.48914
+  districtId: 1
+  source: openstreetmap
+via-della-conciliazione:
+  name: Via della Conciliazione
+  lat: 41.90217
+  lon: 12.46145
+  districtId: 1
+  source: openstreetmap
+via-dei-condotti:
+  name: Via dei Condotti
+  lat: 41.90484
+  lon: 12.4797
+  districtId: 1
+  source: openstreetmap
+via-appia-antica:
+  name: Via Appia Antica
+  aliases: [Appian Way]
+  lat: 41.83439
+  lon: 12.54046
+  districtId: 8
+  source: openstreetmap
+via-appia-nuova:
+  name: Via Appia Nuova
+  aliases: [Via Appia]
+  lat: 41.83459
+  lon: 12.55276
+  districtId: 7
+  source: openstreetmap
 ponte-milvio:
   name: Ponte Milvio
   aliases: [Milvian Bridge]

@@ -1,4 +1,4 @@
-import { compareWords, isTypoOf, WORD_COSTS } from './compare-words';
+import { compareWords, computeTypoCost, WORD_COSTS } from './compare-words';
 import type { QueryWord } from './tokenize-query';
 import type { NameWord } from './words';
 
@@ -9,9 +9,9 @@ const COSTS = {
   omittedFirstName: 0.35,
   untypedEnding: 0.4,
   untypedWord: 0.04,
-  omittedLastName: 0.9,
+  omittedLastName: 0.7,
   extraStopWord: 0.25,
-  extraInitial: 0.6,
+  extraInitial: 0.95,
   extraFirstNames: 1.6,
   spacing: 0.15,
   swappedWords: 0.7,
@@ -45,7 +45,7 @@ function compareJoined(typed: string, lastWord: QueryWord, expected: string, all
   if (lastWord.isLast && expected.startsWith(typed)) {
     return COSTS.spacing + COSTS.untypedEnding + WORD_COSTS.unfinished;
   }
-  return allowsTypo && isTypoOf(typed, expected) ? COSTS.spacing + WORD_COSTS.typo : Infinity;
+  return allowsTypo ? COSTS.spacing + computeTypoCost(typed, expected) : Infinity;
 }
 
 /** Searches the alignments of two short word sequences, depth first, for the cheapest. */
@@ -57,7 +57,7 @@ class Alignment {
   ) {}
 
   /** Extends an alignment of the words before `typedIndex` and `nameIndex` that has `cost`. */
-  extend(typedIndex: number, nameIndex: number, cost: number): void {
+  extendFrom(typedIndex: number, nameIndex: number, cost: number): void {
     const typed = this.typedWords[typedIndex];
     const name = this.nameWords[nameIndex];
     if (cost >= this.lowestCost || !typed || !name) return;
@@ -83,14 +83,15 @@ class Alignment {
         : compareJoined(typed.bigram, nextTyped, name.text, name.allowsTypo);
       this.acceptMatch(typedIndex + 2, nameIndex + 1, cost + splitCost);
     }
-    this.extend(typedIndex, nameIndex + 1, cost + getOmissionCost(name));
-    this.extend(typedIndex + 1, nameIndex, cost + getInsertionCost(typed));
+    this.extendFrom(typedIndex, nameIndex + 1, cost + getOmissionCost(name));
+    this.extendFrom(typedIndex + 1, nameIndex, cost + getInsertionCost(typed));
   }
 
   private acceptMatch(typedIndex: number, nameIndex: number, cost: number): void {
     if (cost >= this.lowestCost) return;
-    if (typedIndex < this.typedWords.length) return this.extend(typedIndex, nameIndex, cost);
+    if (typedIndex < this.typedWords.length) return this.extendFrom(typedIndex, nameIndex, cost);
     const isStillTyping = this.typedWords.at(-1)?.isLast ?? false;
+    if (!isStillTyping && this.nameWords[nameIndex - 1]?.isStopWord) return;
     const endingCost = getEndingCost(this.nameWords.slice(nameIndex), isStillTyping);
     this.lowestCost = Math.min(this.lowestCost, cost + endingCost);
   }
@@ -99,7 +100,7 @@ class Alignment {
 /** Returns the cost of reading all `typedWords` as the name, or Infinity from `costLimit` up. */
 export function alignWords(typedWords: QueryWord[], nameWords: NameWord[], costLimit: number) {
   const alignment = new Alignment(typedWords, nameWords, costLimit);
-  alignment.extend(0, 0, 0);
+  alignment.extendFrom(0, 0, 0);
   return alignment.lowestCost < costLimit ? alignment.lowestCost : Infinity;
 }
 

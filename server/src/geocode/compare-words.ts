@@ -1,4 +1,5 @@
 import { areSimilarTypes } from './lexicon';
+import { isRomanNumeral } from './numerals';
 import type { QueryWord } from './tokenize-query';
 import type { NameWord } from './words';
 
@@ -10,19 +11,26 @@ export const WORD_COSTS = {
   unfinished: 0.5,
   similarType: 0.8,
   otherType: 0.95,
+  likelyTypo: 1.05,
   unmarkedTruncation: 1.15,
-  typo: 1.1,
+  typo: 1.25,
   unfinishedWithTypo: 1.7,
 };
 
-const MIN_TYPO_LENGTH = 3;
+const MIN_TYPO_LENGTH = 2;
+const MIN_INEXACT_SYNONYM_LENGTH = 4;
 const MIN_TRUNCATION_LENGTH = 3;
-export const MIN_UNFINISHED_TYPO_LENGTH = 5;
+export const MIN_UNFINISHED_TYPO_LENGTH = 6;
+
+function countCommonPrefix(first: string, second: string): number {
+  let length = 0;
+  while (length < first.length && first[length] === second[length]) length++;
+  return length;
+}
 
 /** Tells whether one edit turns `typed` into `expected`, or with `asPrefix` into a prefix of it. */
 function matchesAfterEdit(typed: string, expected: string, asPrefix: boolean): boolean {
-  let index = 0;
-  while (index < typed.length && typed[index] === expected[index]) index++;
+  const index = countCommonPrefix(typed, expected);
   const matchesFrom = (typedStart: number, expectedStart: number) =>
     (asPrefix || typed.length - typedStart === expected.length - expectedStart) &&
     expected.startsWith(typed.slice(typedStart), expectedStart);
@@ -35,32 +43,42 @@ function matchesAfterEdit(typed: string, expected: string, asPrefix: boolean): b
   );
 }
 
-/** Tells whether `typed` is `expected` with one letter wrong, missing, added or swapped. */
-export function isTypoOf(typed: string, expected: string): boolean {
-  return (
+/**
+ * Returns the cost of the one typo that turns `expected` into `typed`, or Infinity. An omitted,
+ * repeated or swapped letter is likelier than any particular letter from outside the word.
+ */
+export function computeTypoCost(typed: string, expected: string): number {
+  const isTypo =
     Math.abs(typed.length - expected.length) <= 1 &&
-    Math.max(typed.length, expected.length) >= MIN_TYPO_LENGTH &&
-    matchesAfterEdit(typed, expected, false)
-  );
+    Math.min(typed.length, expected.length) >= MIN_TYPO_LENGTH &&
+    matchesAfterEdit(typed, expected, false);
+  if (!isTypo) return Infinity;
+  const index = countCommonPrefix(typed, expected);
+  const isRepetition = typed.length > expected.length && typed[index] === typed[index - 1];
+  const isSwap = typed.length === expected.length && typed[index + 1] !== expected[index + 1];
+  const isLikely = typed.length < expected.length || isRepetition || isSwap;
+  return isLikely ? WORD_COSTS.likelyTypo : WORD_COSTS.typo;
 }
 
 function comparePrefix(typed: QueryWord, expected: NameWord): number {
-  const isInitial = typed.isAbbreviated || (typed.text.length === 1 && !typed.isLast);
-  if (isInitial) return expected.isStopWord ? WORD_COSTS.otherStopWord : WORD_COSTS.initial;
-  if (typed.isLast) return WORD_COSTS.unfinished;
+  if (typed.isLast && !typed.isAbbreviated) return WORD_COSTS.unfinished;
   if (!expected.allowsTypo) return Infinity;
-  if (isTypoOf(typed.text, expected.text)) return WORD_COSTS.typo;
-  return typed.text.length >= MIN_TRUNCATION_LENGTH && !typed.isStopWord
-    ? WORD_COSTS.unmarkedTruncation
-    : Infinity;
+  if (typed.isAbbreviated || typed.text.length === 1) {
+    return expected.isStopWord ? WORD_COSTS.otherStopWord : WORD_COSTS.initial;
+  }
+  const isTruncation = typed.text.length >= MIN_TRUNCATION_LENGTH && !typed.isStopWord;
+  const typoCost = computeTypoCost(typed.text, expected.text);
+  return isTruncation ? Math.min(typoCost, WORD_COSTS.unmarkedTruncation) : typoCost;
 }
 
 /** Compares with longer synonyms, so that "Vent" and "Vnti" both find "XX". */
 function compareSynonyms({ text, isLast }: QueryWord, synonyms: readonly string[]): number {
-  if (text.length <= MIN_TYPO_LENGTH) return Infinity;
+  if (synonyms.length === 0 || text.length < MIN_INEXACT_SYNONYM_LENGTH) return Infinity;
   if (isLast && synonyms.some((synonym) => synonym.startsWith(text))) return WORD_COSTS.unfinished;
-  const isTypo = synonyms.some((synonym) => /[aeou]/.test(synonym) && isTypoOf(text, synonym));
-  return isTypo ? WORD_COSTS.typo + WORD_COSTS.synonym : Infinity;
+  const typoCosts = synonyms
+    .filter((synonym) => !isRomanNumeral(synonym))
+    .map((synonym) => computeTypoCost(text, synonym));
+  return Math.min(...typoCosts) + WORD_COSTS.synonym;
 }
 
 /** Returns the cost of reading `typed` as `expected`; Infinity when they are different words. */
@@ -77,7 +95,8 @@ export function compareWords(typed: QueryWord, expected: NameWord): number {
   }
   if (expected.text.startsWith(text)) return comparePrefix(typed, expected);
   if (expected.allowsTypo) {
-    if (isTypoOf(text, expected.text)) return WORD_COSTS.typo;
+    const typoCost = computeTypoCost(text, expected.text);
+    if (typoCost < Infinity) return typoCost;
     const canBeUnfinished = typed.isLast && text.length >= MIN_UNFINISHED_TYPO_LENGTH;
     if (canBeUnfinished && matchesAfterEdit(text, expected.text, true)) {
       return WORD_COSTS.unfinishedWithTypo;

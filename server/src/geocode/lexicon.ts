@@ -25,7 +25,7 @@ export const STOP_WORDS = createWordSet(`
 `);
 
 const ABBREVIATIONS_BY_WORD = {
-  viale: 'vle vl',
+  viale: 'vle',
   vicolo: 'vlo vco',
   piazza: 'pza pzza pz pzz',
   piazzale: 'ple pzle pzale pzzale piazle',

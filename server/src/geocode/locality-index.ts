@@ -13,12 +13,18 @@ export interface Locality {
   isComplete: boolean;
 }
 
+/** A shorter name with a typo may be another town: Torino, Torrino. */
+const MIN_TYPO_LENGTH = 8;
+
+/** Finds place names among query words, regardless of spacing. */
 export class LocalityIndex {
   private readonly names: TermIndex<Coordinates>;
 
   constructor(entries: PlaceEntry[]) {
     const positionsByName = new Map<string, Coordinates[]>();
-    for (const entry of entries) appendToGroup(positionsByName, entry.normalizedName, entry.place);
+    for (const { normalizedName, place } of entries) {
+      appendToGroup(positionsByName, normalizedName.replaceAll(' ', ''), place);
+    }
     // The city's own name says nothing about where a street is.
     positionsByName.delete('roma');
     positionsByName.delete('rome');
@@ -28,18 +34,20 @@ export class LocalityIndex {
   /** Returns the longest place name that starts at `words[start]`. */
   findLocality(words: QueryWord[], start: number): Locality | undefined {
     let locality: Locality | undefined;
-    const texts: string[] = [];
-    for (const word of words.slice(start)) {
-      const wordCount = texts.push(word.text);
-      const name = texts.join(' ');
-      const completions = this.names.listCompletions(name);
-      if (completions.length === 0) break;
-      if (completions[0] === name) {
-        locality = { positions: this.names.getPostings(name), wordCount, isComplete: true };
-      } else if (word.isLast) {
-        const positions = completions.flatMap((completion) => this.names.getPostings(completion));
-        locality = { positions, wordCount, isComplete: false };
+    let name = '';
+    for (const [index, word] of words.slice(start).entries()) {
+      name += word.text;
+      const wordCount = index + 1;
+      const isPrefix = this.names.hasPrefix(name);
+      const canHaveTypo =
+        !isPrefix && !locality && name.length >= MIN_TYPO_LENGTH && word.text !== 'roma';
+      const positions = canHaveTypo ? this.names.findWithTypo(name) : this.names.findExact(name);
+      if (positions.length > 0) {
+        locality = { positions, wordCount, isComplete: true };
+      } else if (isPrefix && word.isLast) {
+        locality = { positions: this.names.findByPrefix(name), wordCount, isComplete: false };
       }
+      if (!isPrefix) break;
     }
     return locality;
   }

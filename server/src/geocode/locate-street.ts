@@ -2,10 +2,11 @@ import type { Coordinates } from '@dove-va/contract/src/coordinates';
 import type { GeocodeResult } from '@dove-va/contract/src/geocode';
 import { computeDistanceM } from '@dove-va/contract/src/haversine';
 import { findMinimum } from './collections';
+import { estimatePosition } from './estimate-position';
 import { createResult, formatStreetName } from './format-result';
 import type { HouseNumber } from './gazetteer';
 import type { AddressContext, ParsedHouseNumber } from './parse-context';
-import type { KnownNumber, Street, StreetPoint, StreetSection } from './street';
+import type { KnownNumber, Street, StreetPoint } from './street';
 import type { StreetEntry } from './street-entries';
 
 /** A known number further than this from the typed one says too little about its position. */
@@ -42,42 +43,16 @@ function findAddresses({ knownNumbers }: Street, typed: ParsedHouseNumber): Hous
     .map(({ address }) => address);
 }
 
-/**
- * Returns a rough position for a number far from the known ones, fit only to order sections.
- * Below the lowest known number, it assumes that numbering starts at the far end of the street.
- */
-function estimatePosition(street: Street, typed: ParsedHouseNumber): Coordinates | undefined {
-  const nearest = findMinimum(street.knownNumbers, ({ value }) => Math.abs(value - typed.value));
-  if (!nearest) return undefined;
-  const { address } = nearest;
-  const start = findMinimum(street.segments, (segment) => -computeDistanceM(segment, address));
-  if (!start || street.knownNumbers.some(({ value }) => value <= typed.value)) return address;
-  const fraction = typed.value / nearest.value;
-  return {
-    lat: start.lat + (address.lat - start.lat) * fraction,
-    lon: start.lon + (address.lon - start.lon) * fraction,
-  };
-}
-
-function sortByDistance(sections: StreetSection[], targets: Coordinates[]): StreetSection[] {
-  return sections
-    .map((section) => ({ section, distanceM: computeMinimumDistanceM(section.points, targets) }))
-    .sort((first, second) => first.distanceM - second.distanceM)
-    .map(({ section }) => section);
-}
-
 /** Returns one point of `street` for each municipio, the most likely first. */
 function listSectionPoints(street: Street, context: AddressContext): StreetPoint[] {
-  if (context.locality) {
-    const { positions } = context.locality;
-    return sortByDistance(street.sections, positions).flatMap(
-      ({ points }) =>
-        findMinimum(points, (point) => computeMinimumDistanceM([point], positions)) ?? [],
-    );
-  }
-  const estimate = context.houseNumber && estimatePosition(street, context.houseNumber);
-  const sections = estimate ? sortByDistance(street.sections, [estimate]) : street.sections;
-  return sections.map(({ centre }) => centre);
+  const { locality, houseNumber } = context;
+  const estimate = houseNumber && estimatePosition(street, houseNumber.value);
+  const targets = locality?.positions ?? (estimate && [estimate]);
+  if (!targets) return street.sections.map(({ centre }) => centre);
+  const getDistanceM = (point: StreetPoint) => computeMinimumDistanceM([point], targets);
+  return street.sections
+    .flatMap(({ points }) => findMinimum(points, getDistanceM) ?? [])
+    .sort((first, second) => getDistanceM(first) - getDistanceM(second));
 }
 
 /** Returns the positions that `context` selects on the street of `entry`, best first. */
@@ -85,21 +60,27 @@ export function locateStreet(entry: StreetEntry, context: AddressContext): Geoco
   const { houseNumber, locality, districtId } = context;
   const name = formatStreetName(entry.name);
   const addresses = houseNumber ? findAddresses(entry.street, houseNumber) : [];
-  const getDistrictRank = (point: StreetPoint | HouseNumber) =>
-    point.districtId === districtId ? 0 : 1;
+  const isOutsideAddressDistricts = (point: StreetPoint) =>
+    addresses.every((address) => address.districtId !== point.districtId);
+  const needsSections = addresses.length === 0 || entry.street.hasNamesakes;
+  const points = needsSections
+    ? listSectionPoints(entry.street, context).filter(isOutsideAddressDistricts)
+    : [];
 
-  if (addresses.length > 0) {
-    const getRank = (address: HouseNumber) =>
-      locality ? computeMinimumDistanceM([address], locality.positions) : getDistrictRank(address);
-    return addresses
-      .sort((first, second) => getRank(first) - getRank(second))
-      .map((address) => createResult(`${name} ${address.number}`, address));
-  }
-  return listSectionPoints(entry.street, context)
-    .sort((first, second) => getDistrictRank(first) - getDistrictRank(second))
+  const locations = [
+    ...addresses.map((address) => ({ text: `${name} ${address.number}`, position: address })),
+    ...points.map((point) => ({ text: name, position: point })),
+  ];
+  const getRank = (position: StreetPoint | HouseNumber) => {
+    if (position.districtId === districtId) return -1;
+    return locality ? computeMinimumDistanceM([position], locality.positions) : 0;
+  };
+  locations.sort((first, second) => getRank(first.position) - getRank(second.position));
+  const positions = locations.map(({ position }) => position);
+  return locations
     .filter(
-      (point, index, points) =>
-        computeMinimumDistanceM([point], points.slice(0, index)) >= MIN_SECTION_DISTANCE_M,
+      ({ position }, index) =>
+        computeMinimumDistanceM([position], positions.slice(0, index)) >= MIN_SECTION_DISTANCE_M,
     )
-    .map((point) => createResult(name, point));
+    .map(({ text, position }) => createResult(text, position));
 }

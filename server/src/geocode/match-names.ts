@@ -13,11 +13,12 @@ export interface MatchableName extends IndexedName {
 export interface NameMatch<Entry> {
   entry: Entry;
   context: AddressContext;
-  /** 0 for the exact name. */
+  /** The sum of the costs of the name and of its context. */
   cost: number;
+  isExactName: boolean;
 }
 
-const COST_LIMIT = { minimum: 1.05, maximum: 2.7, perLetter: 0.2, perAddressPart: 0.45 };
+const COST_LIMIT = { minimum: 1.05, maximum: 2.4, perLetter: 0.2, perAddressPart: 0.45 };
 
 /** The more of an address was typed, the more may differ, so that short nonsense finds nothing. */
 function computeCostLimit(words: QueryWord[], context: AddressContext): number {
@@ -27,24 +28,32 @@ function computeCostLimit(words: QueryWord[], context: AddressContext): number {
   return Math.min(Math.max(limit, COST_LIMIT.minimum), COST_LIMIT.maximum);
 }
 
-/** Returns one match, unordered, for each name and each ending of `query` that fits it. */
+/**
+ * Returns one match, unordered, for each name and each ending of `query` that fits it. It may
+ * omit those that cost over `maxCostSpread` more than another match.
+ */
 export function matchNames<Entry extends MatchableName>(
   index: CandidateIndex<Entry>,
   query: ParsedQuery,
+  maxCostSpread: number,
 ): NameMatch<Entry>[] {
   const candidates = index.findCandidates(query);
   const matches: NameMatch<Entry>[] = [];
+  let lowestCost = Infinity;
   for (const { wordCount, context, precedesHouseNumber, cost: contextCost } of query.endings) {
     const typedWords = query.words.slice(0, wordCount);
     const costLimit = computeCostLimit(typedWords, context);
     for (const entry of candidates) {
       entry.words ??= createNameWords(entry.normalizedName);
-      let cost = alignWords(typedWords, entry.words, costLimit);
+      const spreadLimit = lowestCost + maxCostSpread - contextCost;
+      let cost = alignWords(typedWords, entry.words, Math.min(costLimit, spreadLimit));
       // Without a house number after it, the last word may be a town: "Via Dante Milano".
       if (cost === Infinity && precedesHouseNumber) {
         cost = alignSurname(typedWords, entry.words);
       }
-      if (cost < Infinity) matches.push({ entry, context, cost: cost + contextCost });
+      if (cost === Infinity) continue;
+      matches.push({ entry, context, cost: cost + contextCost, isExactName: cost === 0 });
+      lowestCost = Math.min(lowestCost, cost + contextCost);
     }
   }
   return matches;

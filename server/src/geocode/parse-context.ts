@@ -1,6 +1,15 @@
-import { createWordSet } from './lexicon';
-import { convertNumeralToDigits } from './numerals';
+import { computeTypoCost } from './compare-words';
+import {
+  CONTEXT_KEYWORDS,
+  IGNORED_WORDS,
+  LOCALITY_MARKERS,
+  NUMBER_MARKERS,
+  REMARK_MARKERS,
+  TOWN_PREFIXES,
+  UNIT_MARKERS,
+} from './context-lexicon';
 import type { Locality, LocalityIndex } from './locality-index';
+import { convertNumeralToDigits } from './numerals';
 import type { QueryWord } from './tokenize-query';
 
 export interface ParsedHouseNumber {
@@ -16,19 +25,9 @@ export interface AddressContext {
   districtId?: number;
 }
 
-const IGNORED_WORDS = createWordSet(`
-  roma rome rm capitale lazio italia italy it cap n no nr num numero civico civ snc sn nc senza
-  bis ter quater rosso zona quartiere rione street
-`);
-const NUMBER_SUFFIXES = createWordSet('bis ter quater');
-
-/** Each starts free text that runs to the end of the clause. */
-const REMARK_MARKERS = createWordSet(`
-  ang angolo incrocio corner presso vicino fronte altezza accanto near gia ex scala sc interno int
-  piano palazzina palazzo pal edificio edif lotto isola comparto negozio locale locali box ingresso
-  centro cc mercato stazione metro loc localita fraz frazione
-`);
-const KEYWORDS = [...IGNORED_WORDS, ...REMARK_MARKERS, 'municipio'];
+const NUMBER_SUFFIX = /^[a-z]?(bis|ter|quater|quinquies|sexies|septies)?$/;
+/** Consecutive letters are a run of suffixes: "22 abc". */
+const SUFFIX_LETTERS = 'abcdefgh';
 
 const POSTCODE_LENGTH = 5;
 const ROME_POSTCODE_PREFIX = '001';
@@ -45,16 +44,14 @@ function isForeignPostcode(digits: string, houseNumber: ParsedHouseNumber | unde
 }
 
 function readHouseNumber(word: QueryWord, next: QueryWord | undefined): ParsedHouseNumber {
-  const hasSuffix =
-    next?.clauseIndex === word.clauseIndex &&
-    !next.isDigits &&
-    (next.text.length === 1 || NUMBER_SUFFIXES.has(next.text));
+  const hasSuffix = next?.clauseIndex === word.clauseIndex && NUMBER_SUFFIX.test(next.text);
   return { value: Number(word.text), suffix: hasSuffix ? next.text : '' };
 }
 
 function isIgnorable({ text, isStopWord, isLast }: QueryWord): boolean {
-  if (text.length === 1 || IGNORED_WORDS.has(text)) return true;
-  return isLast ? KEYWORDS.some((keyword) => keyword.startsWith(text)) : isStopWord;
+  if (IGNORED_WORDS.has(text) || NUMBER_MARKERS.has(text) || NUMBER_SUFFIX.test(text)) return true;
+  if (SUFFIX_LETTERS.includes(text) || computeTypoCost(text, 'roma') < Infinity) return true;
+  return isLast ? CONTEXT_KEYWORDS.some((keyword) => keyword.startsWith(text)) : isStopWord;
 }
 
 /** Returns the first index after `start` whose word fails `predicate`, or the word count. */
@@ -87,7 +84,8 @@ export function parseContext(
       continue;
     }
     const locality = localities.findLocality(words, index);
-    const startsCrossStreet = word.isStreetType && (allowsCrossStreet || context.houseNumber);
+    const startsCrossStreet =
+      word.isStreetType && !TOWN_PREFIXES.has(text) && (allowsCrossStreet || context.houseNumber);
     if (text === 'km') {
       index = skipWhile(words, index, ({ isDigits }) => isDigits);
     } else if (text === 'municipio') {
@@ -98,12 +96,19 @@ export function parseContext(
     } else if (locality?.isComplete) {
       context.locality ??= locality;
       index += locality.wordCount;
-    } else if (REMARK_MARKERS.has(text) || startsCrossStreet) {
+    } else if (UNIT_MARKERS.has(text)) {
+      index += 2;
+    } else if (
+      LOCALITY_MARKERS.has(text) &&
+      localities.findLocality(words, index + 1)?.isComplete
+    ) {
+      index += 1;
+    } else if (REMARK_MARKERS.has(text) || LOCALITY_MARKERS.has(text) || startsCrossStreet) {
       index = skipWhile(words, index, (other) => other.clauseIndex === clauseIndex);
     } else if (isIgnorable(word)) {
       index += 1;
     } else {
-      return locality && { locality, ...context };
+      return locality && { ...context, locality };
     }
   }
   return context;

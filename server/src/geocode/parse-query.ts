@@ -1,3 +1,4 @@
+import { LOCALITY_MARKERS, NUMBER_MARKERS } from './context-lexicon';
 import type { LocalityIndex } from './locality-index';
 import { parseContext, type AddressContext } from './parse-context';
 import { tokenizeQuery, type QueryWord } from './tokenize-query';
@@ -20,10 +21,11 @@ export interface ParsedQuery {
 }
 
 const MAX_NAME_WORD_COUNT = 10;
-const LEADING_CONTEXT_COST = 0.5;
-const UNSEPARATED_CONTEXT_COST = 0.7;
+const LEADING_CONTEXT_COST = 0.9;
+const UNSEPARATED_CONTEXT_COST = 1;
 
-function isDistinctive(word: QueryWord): boolean {
+/** Tells whether `word` can identify a name without the help of other words. */
+export function isDistinctive(word: QueryWord): boolean {
   return !word.isStreetType && !word.isStopWord && !word.isDigits && word.text.length > 1;
 }
 
@@ -38,8 +40,9 @@ function listEndings(words: QueryWord[], localities: LocalityIndex): NameEnding[
     const wordCount = index + 1;
     const next = words[wordCount];
     const endsClause = next?.clauseIndex !== word.clauseIndex;
-    const context = parseContext(words.slice(wordCount), localities, hasStreetType && endsClause);
-    const isSeparated = endsClause || next.isDigits;
+    const context = parseContext(words.slice(wordCount), localities, hasStreetType);
+    const isSeparated =
+      endsClause || next.isDigits || (NUMBER_MARKERS.has(next.text) && !next.isLast);
     if (context) {
       endings.push({
         wordCount,
@@ -53,10 +56,12 @@ function listEndings(words: QueryWord[], localities: LocalityIndex): NameEnding[
   return endings;
 }
 
-/** A name starts at the first word, at a later street type, or after a number or "Roma". */
+/** A name starts at the first word, at a later street type, or after a number, "Roma" or "zona". */
 function listNameStarts(words: QueryWord[]): number[] {
   const typeIndex = words.findIndex((word, index) => index > 0 && word.isStreetType);
-  const wordIndex = words.findIndex((word) => !word.isDigits && word.text !== 'roma');
+  const wordIndex = words.findIndex(
+    ({ text, isDigits }) => !isDigits && text !== 'roma' && !LOCALITY_MARKERS.has(text),
+  );
   return [...new Set([0, typeIndex, wordIndex])].filter((index) => index >= 0);
 }
 

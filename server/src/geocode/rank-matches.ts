@@ -1,18 +1,16 @@
 import { computeMinimumDistanceM } from './locate-street';
 import type { NameMatch } from './match-names';
-import type { PlaceEntry } from './place-entries';
-import type { StreetEntry } from './street-entries';
-
-export type Entry = StreetEntry | PlaceEntry;
+import type { Entry } from './merge-entries';
 
 /** Matches that cost this much more than the best are noise, such as typos of an exact name. */
-const MAX_COST_SPREAD = 1;
+export const MAX_COST_SPREAD = 1;
 /** The largest difference in cost that importance can outweigh. */
 const IMPORTANCE_WEIGHT = 0.4;
 const MAX_LOCALITY_DISTANCE_M = 2500;
 const DISTANT_LOCALITY_COST = 1;
 const NUMBERED_PLACE_COST = 0.9;
 
+/** Returns the cost of a house number or locality that does not suit the matched entry. */
 function computeContextCost({ entry, context }: NameMatch<Entry>): number {
   const { houseNumber, locality } = context;
   const numberCost = houseNumber && entry.kind === 'place' ? NUMBERED_PLACE_COST : 0;
@@ -28,14 +26,18 @@ function computeContextCost({ entry, context }: NameMatch<Entry>): number {
   return locality.isComplete ? numberCost + DISTANT_LOCALITY_COST : Infinity;
 }
 
-/** Lower is better. An exact name precedes every other match, however important. */
-function computeRank({ entry, cost }: NameMatch<Entry>): number {
-  return (cost === 0 ? -IMPORTANCE_WEIGHT : cost) - entry.importance * IMPORTANCE_WEIGHT;
+/** Lower is better. An exact name counts as much as the highest importance. */
+function computeRank({ entry, cost, isExactName }: NameMatch<Entry>): number {
+  return cost - (entry.importance + (isExactName ? 1 : 0)) * IMPORTANCE_WEIGHT;
 }
 
 /** Returns the plausible `matches`, best first, with one for each street or place. */
 export function rankMatches(matches: NameMatch<Entry>[]): NameMatch<Entry>[] {
+  const minCost = Math.min(...matches.map(({ cost }) => cost));
   const costedMatches = matches
+    // An unfinished locality is too weak a clue to promote a worse name.
+    .filter(({ cost, context }) => context.locality?.isComplete !== false || cost === minCost)
+    .filter(({ cost }) => cost <= minCost + MAX_COST_SPREAD)
     .map((match) => ({ ...match, cost: match.cost + computeContextCost(match) }))
     .filter(({ cost }) => cost < Infinity)
     .sort((first, second) => computeRank(first) - computeRank(second));

@@ -1,4 +1,5 @@
 import { normalizeText } from '@dove-va/contract/src/normalize-text';
+import { computeCentreDistanceM } from './city-centre';
 import { groupBy } from './collections';
 import type { Gazetteer, HouseNumber, StreetSegment } from './gazetteer';
 import { STOP_WORDS } from './lexicon';
@@ -19,14 +20,20 @@ const SQUARE_LENGTH_M = 300;
 const SQUARE_LENGTH_FACTOR = 2;
 const MIN_IMPORTANCE_LENGTH_M = 50;
 const MAX_IMPORTANCE_LENGTH_M = 20_000;
+const CENTRAL_RADIUS_M = 10_000;
+const CENTRALITY_WEIGHT = 0.3;
 
+/** Long streets and central streets are the ones that most people mean. */
 function computeImportance({ normalizedName, street }: StreetEntry): number {
+  const [firstSegment] = street.segments;
+  if (!firstSegment) return 0;
   const factor = normalizedName.startsWith('piazza') ? SQUARE_LENGTH_FACTOR : 1;
   const lengthM = Math.min(sumLengthsM(street.segments) * factor, MAX_IMPORTANCE_LENGTH_M);
-  return (
+  const size =
     Math.log1p(lengthM / MIN_IMPORTANCE_LENGTH_M) /
-    Math.log1p(MAX_IMPORTANCE_LENGTH_M / MIN_IMPORTANCE_LENGTH_M)
-  );
+    Math.log1p(MAX_IMPORTANCE_LENGTH_M / MIN_IMPORTANCE_LENGTH_M);
+  const centrality = Math.max(0, 1 - computeCentreDistanceM(firstSegment) / CENTRAL_RADIUS_M);
+  return size * (1 - CENTRALITY_WEIGHT) + centrality * CENTRALITY_WEIGHT;
 }
 
 /** Equal for names that differ only in stop words, spacing or the spelling of a numeral. */
@@ -45,7 +52,8 @@ function mergeSpellings(entries: StreetEntry[]): void {
     if (spellings.length === 1) continue;
     const [main, ...variants] = spellings.sort((a, b) => b.importance - a.importance);
     for (const variant of variants) {
-      if (!main?.street.isAdjacentTo(variant.street)) continue;
+      if (!main || !variant.street.segments.some((segment) => main.street.isAdjacentTo(segment)))
+        continue;
       main.street.addRecords(variant.street.segments, variant.street.addresses);
       variant.street = main.street;
     }
@@ -62,7 +70,7 @@ export function createStreetEntries(gazetteer: Gazetteer): StreetEntry[] {
       if (sumLengthsM(segments) > sumLengthsM(entry.street.segments)) entry.name = name;
       entry.street.addRecords(segments, addresses);
     } else if (/^[a-z]/.test(normalizedName)) {
-      // Names that start with a digit are numbered trails and driveways.
+      // Names that start with a digit are numbered trails.
       const street = new Street(segments, addresses);
       entryByName.set(normalizedName, {
         kind: 'street',
@@ -82,7 +90,12 @@ export function createStreetEntries(gazetteer: Gazetteer): StreetEntry[] {
   segmentsByName.forEach((segments, name) => addRecords(name, segments, []));
   addressesByName.forEach((addresses, name) => addRecords(name, [], addresses));
 
-  const entries = [...entryByName.values()];
+  // A driveway named "Via Flaminia 1761" would read as a house number of Via Flaminia.
+  const entries = [...entryByName.values()].filter(({ name, normalizedName }) => {
+    if (/,\s*\d/.test(name)) return false;
+    const baseName = /^([a-z]+ [a-z ]+) \d/.exec(normalizedName)?.[1];
+    return baseName === undefined || !entryByName.has(baseName);
+  });
   for (const entry of entries) entry.importance = computeImportance(entry);
   mergeSpellings(entries);
   return entries;

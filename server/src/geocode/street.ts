@@ -77,13 +77,17 @@ export class Street {
     return this.cachedKnownNumbers;
   }
 
-  /** Tells whether any record of `other` lies beside a segment of this street. */
-  isAdjacentTo(other: Street): boolean {
-    return [...other.segments, ...other.addresses].some((record) =>
-      this.segments.some(
-        (segment) =>
-          computeDistanceM(segment, record) <= segment.lengthM / 2 + MAX_ADJACENT_DISTANCE_M,
-      ),
+  /** True when the segments are too short to connect the sections: separate streets of one name. */
+  get hasNamesakes(): boolean {
+    const lengthM = sumLengthsM(this.segments);
+    const [main, ...others] = this.sections;
+    return others.some(({ centre }) => main && computeDistanceM(main.centre, centre) > lengthM);
+  }
+
+  isAdjacentTo(position: Coordinates): boolean {
+    return this.segments.some(
+      (segment) =>
+        computeDistanceM(segment, position) <= segment.lengthM / 2 + MAX_ADJACENT_DISTANCE_M,
     );
   }
 

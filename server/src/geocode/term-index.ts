@@ -4,30 +4,45 @@ const AFTER_LAST_CHARACTER = '~';
 /** An inverted index. Its sorted terms serve as a trie for prefix and typo look-ups. */
 export class TermIndex<Posting> {
   private readonly terms: string[];
+  /** The postings of all terms in term order, so that those of a prefix are contiguous. */
+  private readonly postings: Posting[] = [];
+  /** The index in `postings` at which each term starts. */
+  private readonly offsets: number[] = [];
 
   constructor(private readonly postingsByTerm: ReadonlyMap<string, Posting[]>) {
     this.terms = [...postingsByTerm.keys()].sort();
+    for (const term of this.terms) {
+      this.offsets.push(this.postings.length);
+      for (const posting of this.findExact(term)) this.postings.push(posting);
+    }
   }
 
-  getPostings(term: string): Posting[] {
+  hasPrefix(prefix: string): boolean {
+    return this.terms[this.findLowerBound(prefix)]?.startsWith(prefix) ?? false;
+  }
+
+  findExact(term: string): Posting[] {
     return this.postingsByTerm.get(term) ?? [];
   }
 
-  /** Returns the terms that start with `prefix`, in alphabetical order. */
-  listCompletions(prefix: string): string[] {
-    const start = this.findLowerBound(prefix);
-    if (!this.terms[start]?.startsWith(prefix)) return [];
-    return this.terms.slice(start, this.findLowerBound(prefix + AFTER_LAST_CHARACTER));
+  findByPrefix(prefix: string): Posting[] {
+    if (!this.hasPrefix(prefix)) return [];
+    const start = this.offsets[this.findLowerBound(prefix)];
+    const end = this.offsets[this.findLowerBound(prefix + AFTER_LAST_CHARACTER)];
+    return this.postings.slice(start, end);
   }
 
-  /** Returns the terms within one deletion, swap, substitution or insertion of `text`. */
-  listCorrections(text: string): string[] {
-    return this.listEdits(text).filter((edit) => this.postingsByTerm.has(edit));
+  /** Finds the terms within one deletion, swap, substitution or insertion of `text`. */
+  findWithTypo(text: string): Posting[] {
+    return this.listEdits(text)
+      .filter((edit) => edit !== text && this.postingsByTerm.has(edit))
+      .reduce<Posting[]>((postings, edit) => postings.concat(this.findExact(edit)), []);
   }
 
-  /** Returns the terms that start with a text within one edit of `prefix`. */
-  listCorrectedCompletions(prefix: string): string[] {
-    return [...new Set(this.listEdits(prefix).flatMap((edit) => this.listCompletions(edit)))];
+  findByPrefixWithTypo(prefix: string): Posting[] {
+    return this.listEdits(prefix)
+      .filter((edit) => this.hasPrefix(edit))
+      .reduce<Posting[]>((postings, edit) => postings.concat(this.findByPrefix(edit)), []);
   }
 
   private listEdits(text: string): string[] {

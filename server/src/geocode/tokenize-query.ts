@@ -17,13 +17,17 @@ export interface QueryWord extends Word, Token {
 
 /** Several words in brackets are a remark. A single one may be a town or a province. */
 const BRACKETED_REMARK = /\([^()\s]+\s[^()]*(\)|$)/g;
+/** Two letters after a house number's slash, which would otherwise read as a province code. */
+const TWO_LETTER_SUFFIX = /(?<=\d\S*)\/[a-z]{2}\b/gi;
 const CLAUSE_SEPARATOR = /[,;()\n]|\s[-–—]\s/;
 const LETTERS_OR_DIGITS = /[a-z]+|\d+/g;
 
 function splitTokens(query: string): Token[] {
   const clauses = query
     .replace(BRACKETED_REMARK, ',')
+    .replace(TWO_LETTER_SUFFIX, '')
     .replace(/\bc\/o\b/gi, 'presso')
+    .replace(/\bgb\b/gi, 'g.b.')
     .split(CLAUSE_SEPARATOR);
   return clauses.flatMap((clause, clauseIndex) =>
     clause.split('.').flatMap((part, partIndex, parts) => {
@@ -42,7 +46,7 @@ function expandAbbreviations(tokens: Token[]): Token[] {
   for (const token of tokens) {
     const previous = expanded.at(-1);
     const contraction = previous && WORD_BY_ABBREVIATION.get(previous.text + token.text);
-    if (contraction && (previous.isAbbreviated || expanded.length === 1)) {
+    if (contraction && token.text.length > 1 && (previous.isAbbreviated || expanded.length === 1)) {
       previous.text = contraction;
       previous.isAbbreviated = false;
     } else {
