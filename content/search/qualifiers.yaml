@@ -1,130 +1,253 @@
+# Materials and states. List an Italian adjective once, in the masculine singular.
 plastic:
   group: material
+  excludedStreams: [paper, glass, organic, garden, rubble]
   words:
-    it: [plastica, pvc, pet, nylon, cellophane]
-    en: [plastic, nylon, vinyl]
+    it:
+      [
+        plastica,
+        plastico,
+        pvc,
+        pet,
+        pe,
+        pp,
+        hdpe,
+        ldpe,
+        nylon,
+        cellophane,
+        polietilene,
+        polipropilene,
+        plexiglass,
+        resina,
+      ]
+    en: [plastic, nylon, vinyl, pvc, hdpe, ldpe, acrylic]
 polystyrene:
   group: material
+  broader: plastic
+  excludedStreams: [paper, glass, organic, garden, rubble, clothes, electricals]
   words:
-    it: [polistirolo]
+    it: [polistirolo, polistirene]
     en: [polystyrene, styrofoam, foam]
 glass:
   group: material
+  excludedStreams: [paper, plastic-metal, organic, garden, clothes]
   words:
     it: [vetro]
     en: [glass]
 crystal:
   group: material
+  excludedStreams: [paper, plastic-metal, glass, organic, garden, clothes]
   words:
-    it: [cristallo, pirex]
+    it: [cristallo, pirex, pyrex]
     en: [crystal, pyrex]
 paper:
   group: material
+  excludedStreams: [plastic-metal, glass, organic, garden, rubble, clothes, electricals, bulky]
   words:
-    it: [carta, cartone, cartoncino]
-    en: [paper, card, cardboard, boxboard]
+    it: [carta, cartone, cartoncino, cartaceo]
+    en: [paper, card, cardboard, boxboard, paperboard]
 metal:
   group: material
+  excludedStreams: [paper, glass, organic, garden, rubble, clothes]
   words:
-    it: [metallo, metallico, alluminio, acciaio, ferro, latta, rame, ottone, ghisa]
-    en: [metal, aluminium, aluminum, steel, iron, tin, copper, brass]
+    it:
+      [
+        metallo,
+        metallico,
+        alluminio,
+        acciaio,
+        inox,
+        ferro,
+        latta,
+        banda stagnata,
+        rame,
+        ottone,
+        ghisa,
+      ]
+    en: [metal, aluminium, aluminum, steel, stainless, iron, tin, foil, copper, brass]
 wood:
   group: material
+  excludedStreams: [paper, plastic-metal, glass, organic, rubble, clothes]
   words:
     it: [legno, bambù, vimini]
     en: [wood, wooden, bamboo, wicker]
 ceramic:
   group: material
+  excludedStreams: [paper, plastic-metal, glass, organic, garden, clothes]
   words:
     it: [ceramica, porcellana, terracotta, coccio]
     en: [ceramic, porcelain, china, clay, terracotta]
 fabric:
   group: material
+  excludedStreams: [paper, plastic-metal, glass, organic, garden, rubble]
   words:
-    it: [stoffa, tessuto, cotone, lana, tela, iuta]
-    en: [fabric, cloth, cotton, wool, canvas]
+    it: [stoffa, tessuto, cotone, lana, tela, iuta, juta, seta, lino, feltro]
+    en: [fabric, cloth, cotton, wool, canvas, silk, felt]
 leather:
   group: material
+  excludedStreams: [paper, plastic-metal, glass, organic, garden, rubble]
   words:
     it: [pelle, cuoio]
     en: [leather]
 rubber:
   group: material
+  excludedStreams: [paper, plastic-metal, glass, organic, garden, rubble, clothes]
   words:
     it: [gomma, silicone, lattice]
     en: [rubber, silicone, latex]
 cork:
   group: material
+  excludedStreams: [paper, plastic-metal, glass, organic, garden, rubble]
   words:
     it: [sughero]
     en: [cork]
 compostable:
   group: material
+  excludedStreams: [paper, plastic-metal, glass, residual, rubble, clothes, bulky]
   words:
     it: [compostabile, mater-bi, bioplastica]
     en: [compostable, bioplastic]
 coated:
   group: material
+  excludedStreams: [paper, organic]
   words:
     it: [plastificato, oleato, metallizzato, cerato]
     en: [laminated, coated, waxed]
 natural:
   group: origin
+  opposite: artificial
   words:
     it: [naturale, vero, vegetale]
     en: [natural, real]
 artificial:
   group: origin
+  opposite: natural
+  excludedStreams: [organic, garden]
   words:
     it: [finto, artificiale, sintetico]
     en: [artificial, fake, synthetic]
 empty:
   group: fill
+  opposite: full
+  excludedStreams: [organic, oil, medicines]
   words:
-    it: [vuoto, finito, svuotato, esaurito]
-    en: [empty, finished]
+    it: [vuoto, finito, svuotato, esaurito, terminato]
+    en: [empty, emptied, finished, used up]
 full:
   group: fill
+  opposite: empty
+  excludedStreams: [paper, plastic-metal, glass]
   words:
-    it: [pieno, residuo, avanzato]
-    en: [full, leftover, unused]
+    it:
+      [
+        pieno,
+        residuo,
+        avanzato,
+        contenuto,
+        inutilizzato,
+        mezzo vuoto,
+        mezza vuota,
+        quasi vuoto,
+        quasi vuota,
+        quasi finito,
+        quasi finita,
+        a metà,
+      ]
+    en:
+      [full, leftover, unused, unopened, residue, contents, half empty, almost empty, nearly empty]
 clean:
   group: soil
+  opposite: dirty
   words:
-    it: [pulito, asciutto]
-    en: [clean, dry]
+    it: [pulito, asciutto, lavato, sciacquato, risciacquato]
+    en: [clean, dry, rinsed]
 dirty:
   group: soil
+  opposite: clean
+  excludedStreams: [paper, clothes]
   words:
-    it: [sporco, unto, macchiato, bagnato]
-    en: [dirty, greasy, soiled, stained, wet]
+    it: [sporco, unto, macchiato, bagnato, imbevuto, intriso, contaminato]
+    en: [dirty, greasy, soiled, stained, wet, oily]
 small:
   group: size
   words:
-    it: [piccolo, poco]
-    en: [small, little]
+    it: [piccolo, poco, mini, modico]
+    en: [small, little, mini]
 large:
   group: size
+  opposite: small
+  excludedStreams: [residual]
   words:
-    it: [grande, grosso, ingombrante, molto]
-    en: [large, big, oversized]
+    it: [grande, grosso, ingombrante, voluminoso, gigante]
+    en: [large, big, oversized, giant]
+many:
+  group: size
+  broader: large
+  excludedStreams: [residual]
+  words:
+    it: [grande quantità, grandi quantità, grosse quantità, molti, molte, tanti, tante]
+    en: [large amount, large amounts, large quantity, large quantities, many, lots]
 intact:
   group: condition
+  opposite: broken
   words:
-    it: [integro, intero, buono stato]
-    en: [intact, good condition]
+    it: [integro, intero, buono stato, buone condizioni, utilizzabile]
+    en: [intact, good condition, wearable]
 broken:
   group: condition
+  opposite: intact
   words:
-    it: [rotto, rovinato, strappato, bucato, danneggiato]
-    en: [broken, torn, damaged, worn]
+    it: [rotto, rovinato, strappato, bucato, danneggiato, logoro, inutilizzabile, cattivo stato]
+    en: [broken, torn, damaged, worn, cracked]
 electric:
   group: power
+  opposite: manual
+  excludedStreams: [paper, plastic-metal, glass, organic, residual, garden, rubble, clothes, bulky]
   words:
-    it: [elettrico, elettronico, a pile, a batteria, digitale, ricaricabile]
-    en: [electric, electronic, digital, battery operated, rechargeable]
+    it:
+      [
+        elettrico,
+        elettronico,
+        a pile,
+        a pila,
+        a batteria,
+        a batterie,
+        con pile,
+        con le pile,
+        con batteria,
+        con la batteria,
+        con batterie,
+        digitale,
+        ricaricabile,
+        luminoso,
+        led,
+        usb,
+        smart,
+        bluetooth,
+        wireless,
+      ]
+    en:
+      [
+        electric,
+        electrical,
+        electronic,
+        digital,
+        battery operated,
+        battery powered,
+        with battery,
+        with batteries,
+        rechargeable,
+        cordless,
+        led,
+        usb,
+        smart,
+        bluetooth,
+        wireless,
+      ]
 manual:
   group: power
+  opposite: electric
+  excludedStreams: [electricals]
   words:
     it: [manuale, meccanico, a mano]
     en: [manual, mechanical]

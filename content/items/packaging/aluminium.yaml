@@ -4,9 +4,6 @@ name:
 synonyms:
   it: [imballaggi in alluminio]
   en: [aluminum, aluminium packaging]
-keywords:
-  it: [ALU 41]
-  en: [ALU 41]
 frequency: 3
 cases:
   - when:

@@ -5,8 +5,8 @@ synonyms:
   it: [cartone ondulato]
   en: [corrugated cardboard, paperboard]
 keywords:
-  it: [PAP 20, PAP 21, cartoncino]
-  en: [carton, PAP 20, PAP 21]
+  it: [cartoncino]
+  en: [carton]
 frequency: 3
 cases:
   - when:

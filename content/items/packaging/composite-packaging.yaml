@@ -13,9 +13,6 @@ cases:
       it: "Etichetta: raccolta carta"
       en: Labelled as paper
     qualifiers: [paper]
-    keywords:
-      it: [C/PAP]
-      en: [C/PAP]
     streamId: paper
     steps:
       - it: Svuota e separa gli strati che si staccano.
@@ -26,9 +23,6 @@ cases:
       it: "Etichetta: plastica o metalli"
       en: Labelled as plastic or metal
     qualifiers: [plastic, metal]
-    keywords:
-      it: [C/LDPE, C/PP, C/ALU]
-      en: [C/LDPE, C/PP, C/ALU]
     streamId: plastic-metal
     steps: [empty]
     basis:

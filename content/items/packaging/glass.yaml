@@ -5,8 +5,8 @@ synonyms:
   it: [imballaggi in vetro, contenitori di vetro]
   en: [glass packaging, glass containers]
 keywords:
-  it: [vetro colorato, GL 70, GL 71, GL 72]
-  en: [coloured glass, GL 70, GL 71, GL 72]
+  it: [vetro colorato]
+  en: [coloured glass]
 frequency: 3
 cases:
   - when:

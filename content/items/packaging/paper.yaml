@@ -5,8 +5,8 @@ synonyms:
   it: [carta straccia, cartaccia]
   en: [waste paper, mixed paper]
 keywords:
-  it: [carta riciclata, PAP 22]
-  en: [recycled paper, PAP 22]
+  it: [carta riciclata]
+  en: [recycled paper]
 frequency: 3
 cases:
   - when:

@@ -5,8 +5,8 @@ synonyms:
   it: [materie plastiche]
   en: [mixed plastics]
 keywords:
-  it: [PET, HDPE, LDPE, PP, PVC, polietilene, polipropilene]
-  en: [PET, HDPE, LDPE, PP, PVC, polyethylene, polypropylene]
+  it: [polietilene]
+  en: [polyethylene]
 frequency: 3
 cases:
   - when:

@@ -11,8 +11,8 @@ cases:
       en: Empty packaging
     qualifiers: [empty]
     keywords:
-      it: [imballaggi in acciaio, FE 40]
-      en: [steel packaging, tinplate, FE 40]
+      it: [imballaggi in acciaio]
+      en: [steel packaging, tinplate]
     streamId: plastic-metal
     steps: [empty]
     basis:

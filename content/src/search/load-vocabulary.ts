@@ -1,6 +1,25 @@
 import type { ContentReader } from '../content-reader';
-import { qualifiersSchema } from './vocabulary-schema';
+import { localizedListSchema } from '../fields';
+import {
+  packagingCodesSchema,
+  qualifiersSchema,
+  wordClassesSchema,
+  wordSynonymsSchema,
+} from './vocabulary-schema';
+
+const QUALIFIERS_FILE = 'search/qualifiers.yaml';
 
 export function loadVocabulary(reader: ContentReader) {
-  return { qualifiers: reader.readFile('search/qualifiers.yaml', qualifiersSchema) ?? {} };
+  const qualifiers = reader.readFile(QUALIFIERS_FILE, qualifiersSchema) ?? {};
+  const referencedIds = Object.values(qualifiers)
+    .flatMap(({ opposite, broader }) => [opposite, broader])
+    .filter((id) => id !== undefined);
+  reader.checkReferences(QUALIFIERS_FILE, 'qualifier', referencedIds, qualifiers);
+  return {
+    qualifiers,
+    wordClasses: reader.readFile('search/word-classes.yaml', wordClassesSchema),
+    wordSynonyms: reader.readFile('search/word-synonyms.yaml', wordSynonymsSchema),
+    nonWasteWords: reader.readFile('search/non-waste-words.yaml', localizedListSchema),
+    packagingCodes: reader.readFile('search/packaging-codes.yaml', packagingCodesSchema),
+  };
 }

@@ -1,0 +1,85 @@
+import type {
+  QualifierDefinition,
+  Vocabulary,
+  WordClass,
+} from '@dove-va/content/src/search/vocabulary-schema';
+import type { Language } from '@dove-va/contract/src/language';
+import { normalizeText } from '@dove-va/contract/src/normalize-text';
+import { listModifierForms, listNounForms } from './inflections';
+
+const FUNCTION_CLASSES = ['stop', 'preposition', 'conjunction', 'negation'] as const;
+
+export type FunctionClass = (typeof FUNCTION_CLASSES)[number];
+
+export interface Qualifier extends QualifierDefinition {
+  id: string;
+  /** Its words in the lexicon's language, normalized and inflected. */
+  forms: string[];
+}
+
+/** The vocabulary of one language, keyed by normalized word or phrase. */
+export interface Lexicon {
+  functionWords: Map<string, FunctionClass>;
+  qualifiers: Map<string, Qualifier>;
+  qualifiersById: Map<string, Qualifier>;
+  neutralWords: Set<string>;
+  containers: Set<string>;
+  parts: Set<string>;
+  /** Not inflected: look words up with `findNumberForms`. */
+  nonWasteWords: Set<string>;
+  /** Not inflected: look words up with `findNumberForms`. */
+  synonyms: Map<string, string[]>;
+}
+
+function indexSynonyms(groups: string[][]): Map<string, string[]> {
+  const synonyms = new Map<string, string[]>();
+  for (const group of groups) {
+    const words = group.map(normalizeText);
+    for (const word of words) synonyms.set(word, words.concat(synonyms.get(word) ?? []));
+  }
+  return synonyms;
+}
+
+export function buildLexicon(vocabulary: Vocabulary, language: Language): Lexicon {
+  const listWords = (wordClass: WordClass) =>
+    vocabulary.wordClasses[wordClass][language].map(normalizeText);
+  const inflectNoun = (word: string) => listNounForms(word, language);
+  const inflectModifier = (word: string) => listModifierForms(word, language);
+
+  const functionWords = new Map<string, FunctionClass>();
+  for (const wordClass of FUNCTION_CLASSES) {
+    for (const word of listWords(wordClass)) functionWords.set(word, wordClass);
+  }
+
+  const qualifiers = new Map<string, Qualifier>();
+  const qualifiersById = new Map<string, Qualifier>();
+  for (const [id, definition] of Object.entries(vocabulary.qualifiers)) {
+    const forms = definition.words[language].map(normalizeText).flatMap(inflectModifier);
+    const qualifier = { id, forms, ...definition };
+    qualifiersById.set(id, qualifier);
+    for (const form of forms) qualifiers.set(form, qualifier);
+  }
+
+  return {
+    functionWords,
+    qualifiers,
+    qualifiersById,
+    neutralWords: new Set(listWords('neutral').flatMap(inflectModifier)),
+    containers: new Set(listWords('container').flatMap(inflectNoun)),
+    parts: new Set(listWords('part').flatMap(inflectNoun)),
+    nonWasteWords: new Set(vocabulary.nonWasteWords[language].map(normalizeText)),
+    synonyms: indexSynonyms(vocabulary.wordSynonyms[language]),
+  };
+}
+
+/** Returns the single words that qualify or link nouns, normalized and as listed. */
+export function listVocabularyWords(
+  { qualifiers, wordClasses }: Vocabulary,
+  language: Language,
+): string[] {
+  return Object.values(qualifiers)
+    .flatMap(({ words }) => words[language])
+    .concat(wordClasses.neutral[language], wordClasses.preposition[language])
+    .map(normalizeText)
+    .filter((word) => !word.includes(' '));
+}

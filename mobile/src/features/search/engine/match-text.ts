@@ -1,0 +1,107 @@
+import type { Language } from '@dove-va/contract/src/language';
+import { findLines, LINE_BREAK } from './line-list';
+import { Tier, type Match } from './match';
+import { isKnownWord, type Query } from './parse-query';
+import { orderIndexes, type LanguageIndex, type SearchIndex, type Term } from './search-index';
+import { findCorrections } from './spelling';
+
+/** A shorter last word counts as half typed even if it is a word: "can" may become "candle". */
+const MIN_COMPLETE_WORD_LENGTH = 4;
+/** An item often has several matching terms, so a scan reads this many lines for each result. */
+const LINES_PER_RESULT = 3;
+
+type Placement = Pick<Match, 'tier' | 'score' | 'isApproximate'>;
+
+/** Classifies the occurrence of `text` in `termText`. */
+function classifyOccurrence(
+  text: string,
+  termText: string,
+  term: Term,
+  isLastWordComplete: boolean,
+): Placement {
+  if (termText === text)
+    return { tier: Tier.exact, score: Number.MAX_SAFE_INTEGER, isApproximate: false };
+  const paddedTermText = ` ${termText} `;
+  const offset = paddedTermText.indexOf(` ${text}`);
+  const hasWholeWords = paddedTermText.includes(` ${text} `);
+  if (offset === -1 || (isLastWordComplete && !hasWholeWords)) {
+    return { tier: Tier.fragment, score: Number(offset === 0), isApproximate: true };
+  }
+  if (isLastWordComplete && !` ${text} `.includes(` ${term.head} `)) {
+    return { tier: Tier.modifier, score: 0, isApproximate: offset > 0 && !text.includes(' ') };
+  }
+  return { tier: offset === 0 ? Tier.prefix : Tier.substring, score: 0, isApproximate: false };
+}
+
+function isCompleteWord(word: string, index: LanguageIndex): boolean {
+  return (
+    word.length >= MIN_COMPLETE_WORD_LENGTH &&
+    !index.lexicon.functionWords.has(word) &&
+    isKnownWord(word, index)
+  );
+}
+
+/**
+ * Returns the terms that equal, start with or contain the normalized `text`. Term lists are in
+ * ranking order, so the scan stops once `itemLimit` items have a confident match.
+ */
+export function matchText(
+  text: string,
+  index: SearchIndex,
+  language: Language,
+  itemLimit: number,
+): Match[] {
+  const lastWord = text.slice(text.lastIndexOf(' ') + 1);
+  const isComplete = {
+    it: isCompleteWord(lastWord, index.it),
+    en: isCompleteWord(lastWord, index.en),
+  };
+  const matches = new Map<Term, Match>();
+  const confidentItemIds = new Set<string>();
+
+  function addMatch(termText: string, { termsByText }: LanguageIndex): void {
+    const term = termsByText.get(termText);
+    if (!term || matches.has(term)) return;
+    const { tier, score, isApproximate } = classifyOccurrence(
+      text,
+      termText,
+      term,
+      isComplete[language] || isComplete[term.language],
+    );
+    if (tier !== Tier.exact && confidentItemIds.has(term.item.id)) return;
+    matches.set(term, { term, caseIndex: term.caseIndex, tier, score, isApproximate });
+    if (tier <= Tier.substring) confidentItemIds.add(term.item.id);
+  }
+
+  const indexes = orderIndexes(index, language);
+  for (const languageIndex of indexes) addMatch(text, languageIndex);
+  for (const fragment of [LINE_BREAK + text, ` ${text}`, text]) {
+    for (const languageIndex of indexes) {
+      const lineLimit = (itemLimit - confidentItemIds.size) * LINES_PER_RESULT;
+      for (const termText of findLines(languageIndex.termList, fragment, lineLimit)) {
+        if (confidentItemIds.size < itemLimit) addMatch(termText, languageIndex);
+      }
+    }
+  }
+  return Array.from(matches.values());
+}
+
+/** Returns the terms that are one edit from the whole query. */
+export function matchOneEdit({ text, words, language }: Query, index: SearchIndex): Match[] {
+  const hasOnlyRealWords = words.every((word) => word.isKnown);
+  return orderIndexes(index, language).flatMap(({ termList, termsByText }) =>
+    findCorrections(termList, text).flatMap((correction) => {
+      const term = termsByText.get(correction.text);
+      if (!term) return [];
+      const differsInSpacing = correction.text.replaceAll(' ', '') === text.replaceAll(' ', '');
+      const isOtherWord = hasOnlyRealWords && !differsInSpacing;
+      return {
+        term,
+        caseIndex: term.caseIndex,
+        tier: isOtherWord ? Tier.fragment : Tier.oneEdit,
+        score: 0,
+        isApproximate: isOtherWord || correction.isUncertain,
+      };
+    }),
+  );
+}

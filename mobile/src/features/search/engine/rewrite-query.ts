@@ -1,0 +1,85 @@
+import { listBaseNouns, listNounForms } from './inflections';
+import { findLines, LINE_BREAK } from './line-list';
+import { isKnownWord, type Query, type QueryWord } from './parse-query';
+import { orderIndexes, type LanguageIndex, type SearchIndex } from './search-index';
+import { findCorrections, type Correction } from './spelling';
+
+/** Each rewrite costs one search by words. */
+const MAX_REPLACEMENT_COUNT = 2;
+const MAX_UNKNOWN_WORD_COUNT = 2;
+/** A shorter half-typed word has too many completions, so it is left out instead. */
+const MIN_COMPLETED_LENGTH = 3;
+
+/** Returns the corrections that occur in the most terms. */
+function selectCommonest(corrections: Correction[], { postings }: LanguageIndex): Correction[] {
+  const countTerms = ({ text }: Correction) => postings.get(text)?.length ?? 0;
+  return [...corrections]
+    .sort((a, b) => countTerms(b) - countTerms(a))
+    .slice(0, MAX_REPLACEMENT_COUNT);
+}
+
+function listCompletions(word: string, { wordList }: LanguageIndex): Correction[] {
+  if (word.length < MIN_COMPLETED_LENGTH) return [{ text: '', isUncertain: false }];
+  return findLines(wordList, LINE_BREAK + word).map((text) => ({ text, isUncertain: false }));
+}
+
+/** Returns what the unknown `word` may stand for, from the likeliest source that has anything. */
+function listReplacements(
+  word: string,
+  mayBeHalfTyped: boolean,
+  index: LanguageIndex,
+): Correction[] {
+  const completions = mayBeHalfTyped ? listCompletions(word, index) : [];
+  if (completions.length > 0) return completions;
+  const corrections = findCorrections(index.wordList, word);
+  if (corrections.length > 0) return corrections;
+  const baseNouns =
+    index.language === 'it' ? listBaseNouns(word).filter((noun) => index.postings.has(noun)) : [];
+  if (baseNouns.length > 0) return baseNouns.map((text) => ({ text, isUncertain: true }));
+  // The catalogue may have only the other grammatical number of the misspelt word.
+  return listNounForms(word, index.language)
+    .slice(1)
+    .flatMap((form) => findCorrections(index.wordList, form))
+    .map(({ text }) => ({ text, isUncertain: true }));
+}
+
+function replaceUnknownWord(
+  word: QueryWord,
+  { tokens, words, language }: Query,
+  index: SearchIndex,
+): Correction[] {
+  const mayBeHalfTyped = words.length > 1 && word.text === tokens[tokens.length - 1];
+  for (const languageIndex of orderIndexes(index, language)) {
+    const replacements = listReplacements(word.text, mayBeHalfTyped, languageIndex);
+    if (replacements.length === 0) continue;
+    return selectCommonest(replacements, languageIndex).map(({ text, isUncertain }) => ({
+      text: tokens.map((token) => (token === word.text ? text : token)).join(' '),
+      isUncertain: isUncertain || languageIndex.language !== language,
+    }));
+  }
+  return [];
+}
+
+/** Returns the query with one unknown word completed, corrected or reduced to its base noun. */
+export function correctUnknownWords(query: Query, index: SearchIndex): Correction[] {
+  const unknownWords = query.words.filter((word) => !word.isKnown);
+  if (unknownWords.length > MAX_UNKNOWN_WORD_COUNT) return [];
+  return unknownWords.flatMap((word) => replaceUnknownWord(word, query, index));
+}
+
+/** Returns the query with two adjacent words joined into a known one: "tooth brushes". */
+export function joinCompounds({ tokens, language }: Query, index: SearchIndex): Correction[] {
+  const { functionWords } = index[language].lexicon;
+  return tokens.flatMap((token, tokenIndex) => {
+    const nextToken = tokens[tokenIndex + 1];
+    if (!nextToken || nextToken.length < MIN_COMPLETED_LENGTH || functionWords.has(token))
+      return [];
+    if (!isKnownWord(token + nextToken, index[language])) return [];
+    const joinedTokens = [
+      ...tokens.slice(0, tokenIndex),
+      token + nextToken,
+      ...tokens.slice(tokenIndex + 2),
+    ];
+    return { text: joinedTokens.join(' '), isUncertain: false };
+  });
+}
