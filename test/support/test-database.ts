@@ -28,6 +28,13 @@ export async function createTestDatabase() {
     url,
     query: (text: string, values?: unknown[]) => runQuery(url, text, values),
     queryMaintenanceDatabase,
+    /** Returns every row of every table, as one XML document a table. */
+    dumpRows: () =>
+      runQuery(
+        url,
+        `select table_to_xml(tablename::text::regclass, true, false, '') from pg_tables
+         where schemaname = 'public' order by tablename`,
+      ),
     async drop() {
       await queryMaintenanceDatabase(`drop database if exists ${name} with (force)`);
     },

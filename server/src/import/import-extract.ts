@@ -9,23 +9,14 @@ import { downloadExtract } from './download-extract';
 import { indexExtract } from './index-extract';
 import { readOsmFile } from './osm/read-osm-file';
 import { formatSummary, startStage, type ReportProgress } from './progress';
-import { scanExtract, type ScanResult } from './scan-extract';
+import { scanExtract } from './scan-extract';
+import { writeRoadNetwork } from './write-road-network';
 
 interface ImportOptions {
   database: Database;
   /** An empty directory for temporary files. The caller removes it. */
   workDirectory: string;
   reportProgress: ReportProgress;
-}
-
-async function readExtract(
-  extractFile: string,
-  roadsFile: string,
-  reportProgress: ReportProgress,
-): Promise<ScanResult> {
-  const readBlocks = (stage: string) => readOsmFile(extractFile, startStage(stage, reportProgress));
-  const index = await indexExtract(readBlocks('Indexing the extract'));
-  return scanExtract(readBlocks('Reading points, addresses and roads'), index, roadsFile);
 }
 
 /**
@@ -40,17 +31,21 @@ export async function importExtract(source: string, options: ImportOptions): Pro
     await downloadExtract(source, extractFile, startStage(`Downloading ${source}`, reportProgress));
   }
 
-  const roadsFile = path.join(workDirectory, 'roads.osm.pbf');
-  const result = await readExtract(extractFile, roadsFile, reportProgress);
+  const readBlocks = (stage: string) => readOsmFile(extractFile, startStage(stage, reportProgress));
+  const index = await indexExtract(readBlocks('Indexing the extract'));
 
+  // The graph is built before the addresses are read, so that their memory peaks do not add up.
   let roadGraphTiles: RoadGraphTile[] = [];
   if (await loadValhalla()) {
+    const roadsFile = path.join(workDirectory, 'roads.osm.pbf');
+    await writeRoadNetwork(readBlocks('Reading roads'), index.nodes, roadsFile);
     reportProgress('Building the road graph');
     roadGraphTiles = await buildRoadGraph(roadsFile, workDirectory);
   } else {
     reportProgress('Skipping the road graph: Valhalla has no binary for this platform');
   }
 
+  const result = await scanExtract(readBlocks('Reading points and addresses'), index);
   reportProgress('Saving to PostgreSQL');
   await saveMapData(database, { ...result, roadGraphTiles });
   for (const line of formatSummary(result)) reportProgress(line);

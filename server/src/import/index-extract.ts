@@ -8,7 +8,7 @@ import {
 import { NodeStore } from './node-store';
 import { ELEMENT_TYPES, type OsmElement, type OsmRelation, type OsmWay } from './osm/osm-element';
 
-/** What the second pass over an extract needs to know in advance. */
+/** What the later passes over an extract need to know in advance. */
 export interface ExtractIndex {
   /** The nodes in and around Rome. */
   nodes: NodeStore;

@@ -1,46 +1,20 @@
 import type { DistrictBoundary } from '../map-data/map-data';
-import { isFeature, isInImportBounds } from './element-filters';
+import { isFeature } from './element-filters';
 import { createFeatureCollector, type CityFeatures } from './feature-collector';
 import { buildArea, createAreaPredicate, toSimplifiedMultiPolygon } from './geometry/area';
-import { isImportedRoad, type ExtractIndex } from './index-extract';
-import type { NodeStore } from './node-store';
+import type { ExtractIndex } from './index-extract';
 import type { OsmElement } from './osm/osm-element';
-import { writeOsmFile } from './osm/write-osm-file';
 
 export interface ScanResult extends CityFeatures {
   districtBoundaries: DistrictBoundary[];
 }
 
-/** Returns a filter, for elements in file order, that keeps roads, their nodes and restrictions. */
-function createRoadNetworkFilter(nodes: NodeStore) {
-  const roadIds = new Set<number>();
-  return (element: OsmElement): boolean => {
-    switch (element.type) {
-      case 'node':
-        return isInImportBounds(element) && nodes.isRoadNode(element.id);
-      case 'way':
-        if (isImportedRoad(element, nodes)) roadIds.add(element.id);
-        return roadIds.has(element.id);
-      case 'relation':
-        return (
-          element.tags?.type === 'restriction' &&
-          element.members.every(({ type, ref }) => type !== 'way' || roadIds.has(ref))
-        );
-    }
-  };
-}
-
-/**
- * The second pass. Returns the records inside Rome's boundary, and writes the road network in and
- * around Rome to `roadsFile`.
- */
+/** Returns the points, streets, addresses, places and municipi inside Rome's boundary. */
 export async function scanExtract(
   blocks: AsyncIterable<OsmElement[]>,
   { nodes, cityRelation, districtRelations, featureRelations }: ExtractIndex,
-  roadsFile: string,
 ): Promise<ScanResult> {
   const collector = createFeatureCollector();
-  const isInRoadNetwork = createRoadNetworkFilter(nodes);
   const memberWayIds = new Set(
     [cityRelation, ...districtRelations.values(), ...featureRelations]
       .flatMap(({ members }) => members.filter(({ type }) => type === 'way'))
@@ -58,14 +32,7 @@ export async function scanExtract(
     }
   }
 
-  async function* scanBlocks(): AsyncGenerator<OsmElement[]> {
-    for await (const block of blocks) {
-      block.forEach(collectElement);
-      yield block.filter(isInRoadNetwork);
-    }
-  }
-
-  await writeOsmFile(roadsFile, scanBlocks());
+  for await (const block of blocks) block.forEach(collectElement);
 
   for (const relation of featureRelations) {
     const area = buildArea(relation, nodeIdsByWay, nodes);

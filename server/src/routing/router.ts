@@ -21,7 +21,11 @@ interface RouterOptions {
   entryFile: string;
 }
 
-async function unpackRoadGraph(roadGraph: RoadGraphTile[], workDirectory: string): Promise<string> {
+/** Writes `roadGraph` to a new directory under `workDirectory`, and returns its path. */
+export async function unpackRoadGraph(
+  roadGraph: RoadGraphTile[],
+  workDirectory: string,
+): Promise<string> {
   const tileDirectory = await mkdtemp(path.join(workDirectory, 'road-graph-'));
   try {
     for (const tile of roadGraph) {

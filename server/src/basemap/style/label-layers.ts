@@ -25,6 +25,19 @@ const LABEL_CLASSES: LabelClass[] = [
     colour: 'parkLabel',
   },
   {
+    id: 'label-landmark',
+    ...selectSourceLayer('poi'),
+    filter: matchProperty('subclass', ['attraction', 'castle', 'hospital', 'stadium']),
+    minzoom: 14,
+    layout: {
+      'text-size': 11,
+      'text-max-width': 8,
+      'text-padding': 24,
+      'symbol-sort-key': ['to-number', ['get', 'rank']],
+    },
+    colour: 'placeLabel',
+  },
+  {
     id: 'label-minor-street',
     ...selectSourceLayer('transportation_name'),
     filter: ['any', matchClass('minor', 'service'), matchProperty('subclass', ['pedestrian'])],

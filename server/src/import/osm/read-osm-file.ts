@@ -33,8 +33,10 @@ export async function* readOsmFile(
   const { size } = await stat(file);
   if (size === 0) throw new Error('The file is empty');
   const input = createReadStream(file);
+  // Buffered blocks would outlive the young generation and slow garbage collection.
+  const parser = new OsmParser({}, { readableHighWaterMark: 1 });
   // The pipeline destroys the parser with any error, so the loop below throws it.
-  const blocks: AsyncIterable<object[]> = pipeline(input, new OsmParser(), () => undefined);
+  const blocks: AsyncIterable<object[]> = pipeline(input, parser, () => undefined);
   for await (const block of blocks) {
     // The file header is the only record without a type.
     yield block.filter((record): record is OsmElement => 'type' in record);
