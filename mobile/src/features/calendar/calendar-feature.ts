@@ -1,7 +1,15 @@
+import { DistrictPickerScreen } from '../districts/district-picker-screen';
+import { CalendarScreen } from './calendar-screen';
+import { calendarStore } from './calendar-store';
+import { CalendarEditorScreen } from './editor/calendar-editor-screen';
+import { NextOutCard } from './next-out/next-out-card';
+import { ReminderSync } from './reminders/reminder-sync';
+
 export const calendarComponents = {
-  CalendarScreen: () => null,
-  DistrictPickerScreen: () => null,
-  NextOutCard: () => null,
-  ReminderSync: () => null,
+  CalendarEditorScreen,
+  CalendarScreen,
+  DistrictPickerScreen,
+  NextOutCard,
+  ReminderSync,
 };
-export const calendarStores = [];
+export const calendarStores = [calendarStore];

@@ -1,0 +1,3 @@
+import { createDeferredScreen } from '../../../deferred/deferred';
+
+export default createDeferredScreen('CalendarEditorScreen');

@@ -1,0 +1,88 @@
+import { defineMessages } from '../../../i18n/define-messages';
+
+export const editorMessages = defineMessages({
+  en: {
+    instructions: 'Tap the collection days on your AMA leaflet.',
+    checkCopy: 'Check these days against your AMA leaflet, then save.',
+    streetBellHint: 'Leave empty if it goes to the street bell.',
+    timeTitle: 'When to put it out',
+    sharedTime: 'Same time for everything',
+    timeKind: 'Kind of time',
+    deadline: 'By a time',
+    window: 'Between two times',
+    outBy: 'Out by',
+    from: 'From',
+    until: 'Until',
+    eveningBefore: 'The evening before the collection day',
+    faults: {
+      'no-days': 'Tap at least one day.',
+      'missing-time': 'Enter the time on your leaflet.',
+      'empty-window': 'The two times must differ.',
+    },
+    checkTimes: 'Not saved: check the times marked above.',
+    save: 'Save',
+    delete: 'Delete my calendar',
+    dialogs: {
+      discard: {
+        title: 'Discard your changes?',
+        message: 'They have not been saved.',
+        confirmLabel: 'Discard',
+        cancelLabel: 'Keep editing',
+      },
+      replace: {
+        title: 'Replace your calendar?',
+        message: 'These days will replace the ones that you saved.',
+        confirmLabel: 'Replace',
+        cancelLabel: 'Cancel',
+      },
+      delete: {
+        title: 'Delete your calendar?',
+        message: 'Its reminders stop too. Events in your calendar app stay there.',
+        confirmLabel: 'Delete',
+        cancelLabel: 'Cancel',
+      },
+    },
+  },
+  it: {
+    instructions: 'Tocca i giorni di raccolta indicati sul tuo volantino AMA.',
+    checkCopy: 'Confronta questi giorni con il tuo volantino AMA, poi salva.',
+    streetBellHint: 'Lascia vuoto se va nella campana.',
+    timeTitle: 'Quando mettere fuori',
+    sharedTime: 'Stesso orario per tutto',
+    timeKind: 'Tipo di orario',
+    deadline: 'Ora limite',
+    window: 'Fascia oraria',
+    outBy: 'Entro le',
+    from: 'Dalle',
+    until: 'Alle',
+    eveningBefore: 'La sera prima del giorno di raccolta',
+    faults: {
+      'no-days': 'Tocca almeno un giorno.',
+      'missing-time': 'Inserisci l’orario del tuo volantino.',
+      'empty-window': 'I due orari devono essere diversi.',
+    },
+    checkTimes: 'Non salvato: controlla gli orari segnalati sopra.',
+    save: 'Salva',
+    delete: 'Elimina il mio calendario',
+    dialogs: {
+      discard: {
+        title: 'Scartare le modifiche?',
+        message: 'Non sono state salvate.',
+        confirmLabel: 'Scarta',
+        cancelLabel: 'Continua a modificare',
+      },
+      replace: {
+        title: 'Sostituire il tuo calendario?',
+        message: 'Questi giorni prenderanno il posto di quelli che hai salvato.',
+        confirmLabel: 'Sostituisci',
+        cancelLabel: 'Annulla',
+      },
+      delete: {
+        title: 'Eliminare il tuo calendario?',
+        message: 'Si fermano anche i promemoria. Gli eventi nella tua agenda restano.',
+        confirmLabel: 'Elimina',
+        cancelLabel: 'Annulla',
+      },
+    },
+  },
+});
