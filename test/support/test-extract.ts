@@ -6,7 +6,6 @@ import {
   DISTRICT_BOUNDS,
   ENCLAVE_BOUNDS,
   listTestStreets,
-  TERMINI,
   VILLA_GORDIANI,
 } from './test-city';
 import { createOsmBuilder, type Bounds, type OsmBuilder } from './test-osm-builder';

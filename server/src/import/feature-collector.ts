@@ -51,7 +51,7 @@ export function createFeatureCollector() {
 
     if (!name) return;
     if (place) gazetteer.places.push({ name, kind: place, lat, lon, districtId: null });
-    if (place === 'square' || (type !== 'node' && isRoad(tags))) {
+    if (type !== 'node' && isRoad(tags)) {
       const { lengthM, middle } = measureLine(positions);
       gazetteer.streetSegments.push({ name, lengthM, ...middle, districtId: null });
     }

@@ -90,9 +90,10 @@ describe('gazetteer', () => {
     expect([12.5298, 12.5338]).toContain(street.lon);
   });
 
-  it('records a square as a street', async () => {
-    const { streetSegments } = await scanTestCity(({ addClosedWay }) =>
-      addClosedWay(BLOCK_BOUNDS, { place: 'square', name: 'Piazza Nuova' }),
+  it('records a pedestrian multipolygon as a street', async () => {
+    const tags = { type: 'multipolygon', highway: 'pedestrian', name: 'Piazza Nuova' };
+    const { streetSegments } = await scanTestCity(({ addAreaRelation }) =>
+      addAreaRelation(BLOCK_BOUNDS, tags),
     );
     expect(streetSegments.map(({ name }) => name)).toContain('Piazza Nuova');
   });

@@ -6,6 +6,7 @@ import { createSnapshot, type OpenRouter, type Snapshot } from './snapshot';
 
 /** Polling needs no session state, unlike LISTEN, so it survives poolers and reconnections. */
 const POLL_INTERVAL_MS = 1000;
+const MAX_BACKOFF_MS = 30_000;
 
 interface SnapshotStoreOptions {
   database: Database;
@@ -36,15 +37,16 @@ export async function openSnapshotStore({ database, logger, openRouter }: Snapsh
   }
 
   async function pollImports(signal: AbortSignal): Promise<void> {
-    let isFailing = false;
-    while (await sleep(POLL_INTERVAL_MS, true, { signal }).catch(() => false)) {
+    let intervalMs = POLL_INTERVAL_MS;
+    while (await sleep(intervalMs, true, { signal }).catch(() => false)) {
+      const wasFailing = intervalMs > POLL_INTERVAL_MS;
       try {
         await refreshSnapshot();
-        if (isFailing) logger.warn('Map data refresh recovered');
-        isFailing = false;
+        if (wasFailing) logger.warn('Map data refresh recovered');
+        intervalMs = POLL_INTERVAL_MS;
       } catch (err) {
-        if (!isFailing) logger.warn({ err }, 'Map data refresh failed; serving the loaded data');
-        isFailing = true;
+        if (!wasFailing) logger.warn({ err }, 'Map data refresh failed; serving the loaded data');
+        intervalMs = Math.min(intervalMs * 2, MAX_BACKOFF_MS);
       }
     }
   }

@@ -78,6 +78,13 @@ describe('web app', () => {
     expect(response.rawPayload).toEqual(FILES[`web${SCRIPT_URL}${extension}`]);
   });
 
+  it.each([
+    [{ range: 'bytes=900-999' }, 416],
+    [{ 'if-match': '"other"' }, 412],
+  ])('answers the unsatisfiable condition %j with %d', async (headers, expectedStatus) => {
+    expect((await app.inject({ url: SCRIPT_URL, headers })).statusCode).toBe(expectedStatus);
+  });
+
   it('serves the plain file where no compressed one exists', async () => {
     const response = await app.inject({
       url: '/sw.js',
