@@ -25,7 +25,10 @@ stop:
       sto,
       sta,
       dove,
+      dov,
       ndo,
+      er,
+      na,
       come,
       cosa,
       che,
@@ -170,12 +173,6 @@ preposition:
       dai,
       dalle,
       in,
-      nel,
-      nella,
-      nell,
-      nei,
-      con,
-      col,
       su,
       sul,
       sulla,
@@ -191,7 +188,17 @@ preposition:
       agli,
       alle,
     ]
-  en: [of, for, from, with, in, 'on', to]
+  en: [of, for, from, in, 'on', to]
+
+# Prepositions that say what a thing still holds: "blister con pastiglie".
+contents:
+  it: [con, col, contenente, contenenti]
+  en: [with, containing]
+
+# The next word is the bin that a question suggests, so it is dropped: "va nel vetro?".
+destination:
+  it: [nel, nella, nell, nello, nei, nelle]
+  en: [in the, into]
 
 # A conjunction separates the entries of a list.
 conjunction:
@@ -266,6 +273,23 @@ neutral:
       kg,
       ml,
       cm,
+      interno,
+      relativo,
+      incluso,
+      compreso,
+      protettivo,
+      tascabile,
+      illustrato,
+      pubblicitario,
+      scolastico,
+      decorativo,
+      per alimenti,
+      da cucina,
+      da ufficio,
+      per ufficio,
+      uso personale,
+      elemento,
+      accessorio,
       pezzo,
       pezzetto,
       frammento,
@@ -361,6 +385,10 @@ neutral:
       indoor,
       outdoor,
       recyclable,
+      solid,
+      personal,
+      dismantled,
+      partially,
     ]
 
 # Containers that touch their contents: dangerous contents change the answer.
@@ -423,13 +451,10 @@ container:
       dispenser,
     ]
 
-# Parts and outer packs: the answer is the same whatever they belong to.
-part:
+# Packs around a container or a solid thing: they are taken as empty.
+outerPack:
   it:
     [
-      tappo,
-      coperchio,
-      etichetta,
       scatola,
       scatolina,
       scatolone,
@@ -440,6 +465,16 @@ part:
       incarto,
       cellophane,
       polistirolo,
+    ]
+  en: [box, wrapper]
+
+# Parts and accessories: the answer is the same whatever they belong to.
+part:
+  it:
+    [
+      tappo,
+      coperchio,
+      etichetta,
       pila,
       batteria,
       caricabatterie,
@@ -482,3 +517,24 @@ part:
       bone,
       leaves,
     ]
+
+# Shapes that leave the answer to the material when no term has them: "barra di ferro".
+shape:
+  it:
+    [
+      lastra,
+      blocco,
+      barra,
+      sbarra,
+      pannello,
+      foglio,
+      asta,
+      palo,
+      bastone,
+      rotolo,
+      striscia,
+      tavola,
+      asse,
+      profilo,
+    ]
+  en: [sheet, block, bar, panel, rod, pole, roll, strip, board, slab]

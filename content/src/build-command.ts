@@ -3,6 +3,7 @@ import path from 'node:path';
 import { LANGUAGES } from '@dove-va/contract/src/language';
 import { buildContent, InvalidContentError } from './build-content';
 import { listTerms } from './items/check-duplicate-terms';
+import { packCatalogue } from './search/pack-catalogue';
 
 const CONTENT_DIRECTORY = path.join(__dirname, '..');
 const OUTPUT_DIRECTORY = path.join(CONTENT_DIRECTORY, 'generated');
@@ -18,7 +19,7 @@ function writeJson(fileName: string, value: unknown): void {
 try {
   const { bundle, places } = buildContent(CONTENT_DIRECTORY);
   mkdirSync(OUTPUT_DIRECTORY, { recursive: true });
-  writeJson('catalogue.json', bundle.catalogue);
+  writeJson('catalogue.json', packCatalogue(bundle.catalogue));
   writeJson('guide.json', bundle.guide);
   writeJson('places.json', places);
 

@@ -5,7 +5,7 @@ synonyms:
   it: [berretto, cappellino]
   en: [baseball cap, beanie]
 keywords:
-  it: [zuccotto di lana, coppola, basco, cappello di paglia, passamontagna, paraorecchie]
+  it: [zuccotto di lana, coppola, basco, cappello di paglia, passamontagna, paraorecchie, copricapo]
   en: [beret, toque, straw hat, balaclava, earmuffs]
 frequency: 1
 cases:

@@ -5,7 +5,7 @@ synonyms:
   it: [gioielli, bijoux]
   en: [jewelry, costume jewellery]
 keywords:
-  it: [collana, braccialetto, orecchini, anello, spilla, ciondolo, piercing, gemelli da polso]
+  it: [collana, braccialetto, orecchini, anello, spilla, ciondolo, piercing, gemelli da polso, oro, argento, catenina, bracciale, rosario, perle, corallo]
   en: [necklace, bracelet, earrings, ring, brooch, pendant, cufflinks]
 frequency: 1
 cases:

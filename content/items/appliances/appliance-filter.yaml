@@ -5,7 +5,7 @@ synonyms:
   it: [filtro antigrasso]
   en: [grease filter]
 keywords:
-  it: [filtro del condizionatore, filtro ai carboni attivi]
+  it: [filtro del condizionatore, filtro ai carboni attivi, carbone attivo]
   en: [air conditioner filter, furnace filter, charcoal filter, humidifier filter]
 frequency: 2
 cases:

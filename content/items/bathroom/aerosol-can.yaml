@@ -14,7 +14,7 @@ cases:
       en: Completely empty aerosol
     qualifiers: [empty]
     keywords:
-      it: [bomboletta vuota]
+      it: [bomboletta vuota, aerosol vuoto]
       en: [empty aerosol can]
     streamId: plastic-metal
     steps: [check-no-gas-left]

@@ -2,7 +2,7 @@ name:
   it: Sex toy
   en: Sex toy
 synonyms:
-  it: [giocattolo erotico]
+  it: [gadget erotico]
   en: [adult toy]
 frequency: 1
 cases:

@@ -6,7 +6,7 @@ synonyms:
   en: [toilet paper roll, toilet paper tube]
 keywords:
   it: [rotolo di carta igienica]
-  en: [toilet roll, loo roll]
+  en: [toilet roll, loo roll, paper towel roll]
 frequency: 3
 cases:
   - streamId: paper

@@ -5,7 +5,7 @@ synonyms:
   it: [pannello per cappotto termico]
   en: [rigid foam insulation]
 keywords:
-  it: [polistirene estruso, XPS, pannello fonoassorbente]
+  it: [polistirene estruso, XPS, pannello fonoassorbente, polistirolo edile]
   en: [XPS, acoustic panel]
 frequency: 1
 cases:

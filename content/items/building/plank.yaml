@@ -6,7 +6,7 @@ synonyms:
   en: [wooden board, wooden beam]
 keywords:
   it: [palanca, perline di legno, morale]
-  en: [decking, two by four, wood panelling, joist]
+  en: [decking, two by four, wood panelling, joist, lumber, deck board]
 frequency: 1
 cases:
   - streamId: bulky

@@ -5,7 +5,7 @@ synonyms:
   it: [parati]
   en: [wall covering]
 keywords:
-  it: [adesivi murali, fotomurale]
+  it: [adesivi murali, fotomurale, carta adesiva per mobili]
   en: [wall decal, lining paper]
 frequency: 1
 cases:

@@ -5,7 +5,7 @@ synonyms:
   it: [nastrino, fiocco, coccarda]
   en: [ribbon, gift bow]
 keywords:
-  it: [rafia, nastro arricciabile]
+  it: [rafia, nastro arricciabile, nastro]
   en: [bows, raffia, curling ribbon]
 frequency: 2
 cases:

@@ -5,7 +5,7 @@ synonyms:
   it: [maschera di Halloween]
   en: [Halloween mask, carnival mask]
 keywords:
-  it: [cappellino da festa, trombetta, lingua di Menelik]
+  it: [cappellino da festa, trombetta, lingua di Menelik, maschera]
   en: [party hat, party blower, noisemaker]
 frequency: 1
 cases:

@@ -5,7 +5,7 @@ synonyms:
   it: [secchio dell'immondizia]
   en: [rubbish bin, kitchen bin]
 keywords:
-  it: [cestino gettacarte, secchio della monnezza]
+  it: [cestino gettacarte, secchio della monnezza, cestino, bidone]
   en: [wastebasket]
 frequency: 1
 cases:

@@ -5,7 +5,7 @@ synonyms:
   it: [stivaletti, scarponi]
   en: [ankle boots]
 keywords:
-  it: [anfibi, scarponcini, doposci, scarpe antinfortunistiche]
+  it: [anfibi, scarponcini, doposci, scarpe antinfortunistiche, Moon Boot]
   en: [hiking boots, winter boots, work boots]
 frequency: 1
 cases:

@@ -5,7 +5,7 @@ synonyms:
   it: [tuta da lavoro, divisa]
   en: [work clothes, uniform, overalls]
 keywords:
-  it: [camice, grembiule, parannanza, uniforme, grembiule di scuola]
+  it: [camice, grembiule, parannanza, uniforme, grembiule di scuola, zinale]
   en: [apron, coveralls, lab coat, scrubs, school uniform]
 frequency: 1
 cases:

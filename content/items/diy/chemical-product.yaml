@@ -5,8 +5,8 @@ synonyms:
   it: [sostanze chimiche]
   en: [chemical product]
 keywords:
-  it: [prodotti tossici, prodotti infiammabili, prodotti corrosivi, contenitori T e F]
-  en: [toxic product, flammable liquid, corrosives]
+  it: [prodotti tossici, prodotti infiammabili, prodotti corrosivi, contenitori T e F, prodotti per il fai da te, liquidi infiammabili, rifiuti pericolosi]
+  en: [toxic product, flammable liquid, corrosives, caustic chemicals]
 frequency: 1
 cases:
   - when:

@@ -5,7 +5,7 @@ synonyms:
   it: [serratura, cardine, pomello]
   en: [doorknob, door lock, hinge]
 keywords:
-  it: [chiavistello, catenaccio, cerniera per mobili, staffa, cilindro della serratura]
+  it: [chiavistello, catenaccio, cerniera per mobili, staffa, cilindro della serratura, spioncino]
   en: [deadbolt, latch, bracket, drawer runner, door knocker]
 frequency: 1
 cases:

@@ -5,7 +5,7 @@ synonyms:
   it: [fune, cima]
   en: [nylon rope]
 keywords:
-  it: [cordino, corda elastica, cinghia fermacarico, corda da arrampicata]
+  it: [cordino, corda elastica, cinghia fermacarico, corda da arrampicata, cordame, cinghia della tapparella]
   en: [bungee cord, ratchet strap, climbing rope, paracord]
 frequency: 1
 cases:

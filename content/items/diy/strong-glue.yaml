@@ -5,7 +5,7 @@ synonyms:
   it: [mastice, colla a contatto, supercolla]
   en: [superglue, contact adhesive]
 keywords:
-  it: [Attak, Bostik, Millechiodi, collante, cianoacrilato, colla per legno, colla da parati]
+  it: [Attak, Bostik, Millechiodi, collante, cianoacrilato, colla per legno, colla da parati, colla]
   en: [adhesive, contact cement, Krazy Glue, wood glue, construction adhesive, wallpaper paste, rubber cement]
 frequency: 1
 cases:

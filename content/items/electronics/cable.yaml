@@ -5,7 +5,7 @@ synonyms:
   it: [cavo elettrico, cavetto, cavo USB]
   en: [power cord, USB cable, electrical cable]
 keywords:
-  it: [cavo HDMI, cavo di rete, cavo di alimentazione, cavo antenna, cavo scart, cavo di ricarica, cavo Lightning, filo del telefono]
+  it: [cavo HDMI, cavo di rete, cavo di alimentazione, cavo antenna, cavo scart, cavo di ricarica, cavo Lightning, filo del telefono, cavo di rame, filo elettrico]
   en: [cord, HDMI cable, Ethernet cable, charging cable, coaxial cable, audio lead, computer cables]
 frequency: 2
 cases:

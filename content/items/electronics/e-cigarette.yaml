@@ -5,7 +5,7 @@ synonyms:
   it: [svapo, e-cig, sigaretta elettronica usa e getta]
   en: [vape, disposable vape, vape pen]
 keywords:
-  it: [puff, vape, IQOS, glo, Elf Bar, riscaldatore di tabacco, narghilè elettronico, pipa elettronica, sigaro elettronico]
+  it: [puff, vape, IQOS, glo, Elf Bar, riscaldatore di tabacco, narghilè elettronico, pipa elettronica, sigaro elettronico, sigaretta usa e getta]
   en: [electronic cigarette, Juul, IQOS, Elf Bar, heated tobacco device, electronic hookah, electronic pipe]
 frequency: 2
 cases:

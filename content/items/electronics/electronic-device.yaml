@@ -5,7 +5,7 @@ synonyms:
   it: [apparecchio elettronico, elettronica]
   en: [electronics, e-waste]
 keywords:
-  it: [rifiuti elettronici, gadget elettronico, hardware]
+  it: [rifiuti elettronici, gadget elettronico, hardware, apparecchiature informatiche]
   en: [gadget, electronic waste, computer accessories, peripherals]
 frequency: 2
 cases:

@@ -5,7 +5,7 @@ synonyms:
   it: [cover, custodia del cellulare]
   en: [phone cover, tablet case]
 keywords:
-  it: [custodia del tablet, supporto per telefono, PopSocket]
+  it: [custodia del tablet, supporto per telefono, PopSocket, portacellulare, cover per iPhone]
   en: [cell phone case, phone holder, PopSocket]
 frequency: 2
 cases:

@@ -6,7 +6,7 @@ synonyms:
   en: [hi-fi]
 keywords:
   it: [lettore CD, amplificatore, mangianastri, sintonizzatore, mixer audio, karaoke]
-  en: [CD player, amplifier, tape deck, cassette player, boombox, audio receiver, karaoke machine]
+  en: [CD player, amplifier, tape deck, cassette player, boombox, audio receiver, karaoke machine, compact disc player]
 frequency: 1
 cases:
   - streamId: electricals

@@ -5,7 +5,7 @@ synonyms:
   it: [capsula del caffè in plastica]
   en: [coffee pod, plastic coffee pod]
 keywords:
-  it: [capsula, Dolce Gusto, Lavazza A Modo Mio, Caffitaly, capsula del tè, capsula del ginseng]
+  it: [capsula, Dolce Gusto, Lavazza A Modo Mio, Caffitaly, capsula del tè, capsula del ginseng, cialda di plastica]
   en: [K-Cup, Keurig pod, Tassimo, Dolce Gusto]
 frequency: 3
 cases:

@@ -5,7 +5,7 @@ synonyms:
   it: [tetrapak, cartone per bevande, brik]
   en: [Tetra Pak, beverage carton]
 keywords:
-  it: [tetrapack, brick, Tetra Brik, Elopak]
+  it: [tetrapack, brick, Tetra Brik, Elopak, contenitore in tetrapak, confezione Tetra Pak]
   en: [tetrapak, aseptic container, gable top carton]
 frequency: 3
 cases:

@@ -25,7 +25,7 @@ cases:
       en: Plastic
     qualifiers: [plastic]
     keywords:
-      it: [cassetta di plastica, cestello dell'acqua]
+      it: [cassetta di plastica, cestello dell'acqua, cassa di plastica]
       en: [plastic crate, milk crate]
     streamId: plastic-metal
     steps:

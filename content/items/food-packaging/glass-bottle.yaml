@@ -5,7 +5,7 @@ synonyms:
   it: [bottiglia di vino, bottiglia di birra]
   en: [wine bottle, beer bottle]
 keywords:
-  it: [bottiglia di liquore, bottiglia della passata, bottiglia dell'aceto, bottiglietta di vetro, bottiglione, boccia di vino, vuoto a perdere]
+  it: [bottiglia di liquore, bottiglia della passata, bottiglia dell'aceto, bottiglietta di vetro, bottiglione, boccia di vino, vuoto a perdere, bottiglia di whisky, bottiglia di grappa]
   en: [liquor bottle, spirits bottle, whisky bottle, vinegar bottle, passata bottle]
 frequency: 3
 cases:

@@ -5,7 +5,7 @@ synonyms:
   it: [barattolo di vetro, vasetto della marmellata, vasetto del sugo]
   en: [jam jar, sauce jar]
 keywords:
-  it: [vasetto della Nutella, vasetto del miele, Bormioli, vasetto dei sottaceti, vasetto del pesto, barattolo per conserve]
+  it: [vasetto della Nutella, vasetto del miele, Bormioli, vasetto dei sottaceti, vasetto del pesto, barattolo per conserve, vasetto degli omogeneizzati]
   en: [mason jar, honey jar, pickle jar, canning jar]
 frequency: 3
 cases:

@@ -5,7 +5,7 @@ synonyms:
   it: [bastoncino del ghiacciolo]
   en: [popsicle stick, ice cream stick]
 keywords:
-  it: [legnetto del gelato, bastoncino del lecca lecca]
+  it: [legnetto del gelato, bastoncino del lecca lecca, bastoncino di legno]
   en: [lollipop stick]
 frequency: 2
 cases:

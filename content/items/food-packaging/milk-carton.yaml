@@ -5,7 +5,7 @@ synonyms:
   it: [Tetra Pak del latte, busta del latte]
   en: [long-life milk carton]
 keywords:
-  it: [brik della panna, confezione del latte, cartone del latte di soia]
+  it: [brik della panna, confezione del latte, cartone del latte di soia, contenitore del latte]
   en: [cream carton, oat milk carton, soy milk carton]
 frequency: 3
 cases:

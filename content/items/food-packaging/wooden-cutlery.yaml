@@ -5,7 +5,7 @@ synonyms:
   it: [posate di legno, posate di bambù]
   en: [wooden cutlery, bamboo cutlery]
 keywords:
-  it: [forchettina di legno]
+  it: [forchettina di legno, forchetta di legno]
   en: [wooden fork]
 frequency: 2
 cases:

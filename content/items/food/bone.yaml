@@ -5,7 +5,7 @@ synonyms:
   it: [ossa di pollo]
   en: [chicken bones, meat bones]
 keywords:
-  it: [osso della bistecca, osso del prosciutto, ossicini, costolette, carcassa di pollo]
+  it: [osso della bistecca, osso del prosciutto, ossicini, costolette, carcassa di pollo, ali di pollo]
   en: [ribs, turkey carcass, ham bone]
 frequency: 3
 cases:

@@ -5,7 +5,7 @@ synonyms:
   it: [torta, dolciumi]
   en: [pastries, dessert]
 keywords:
-  it: [merendine, cornetto, brioche, crostata, panettone, pandoro, pastarelle, budino]
+  it: [merendine, cornetto, brioche, crostata, panettone, pandoro, pastarelle, budino, dolcetti, maritozzo, frappe, colomba pasquale]
   en: [baked goods, muffin, doughnut, croissant, pie, pudding, pancakes]
 frequency: 2
 cases:

@@ -5,7 +5,7 @@ synonyms:
   it: [latticini]
   en: [dairy products]
 keywords:
-  it: [mozzarella, ricotta, stracchino, pecorino, parmigiano, mascarpone]
+  it: [mozzarella, ricotta, stracchino, pecorino, parmigiano, mascarpone, formaggini]
   en: [mozzarella, cream cheese, cottage cheese, cheddar]
 frequency: 2
 cases:

@@ -5,7 +5,7 @@ synonyms:
   it: [buccia d'arancia, scorza di limone]
   en: [orange peel, lemon rind]
 keywords:
-  it: [agrumi, arancia, limone, mandarino, clementine, pompelmo, polpa della spremuta]
+  it: [agrumi, arancia, limone, mandarino, clementine, pompelmo, polpa della spremuta, cedro]
   en: [citrus, orange, lemon, lime, tangerine, grapefruit, juice pulp]
 frequency: 3
 cases:

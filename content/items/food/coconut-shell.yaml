@@ -5,7 +5,7 @@ synonyms:
   it: [noce di cocco]
   en: [coconut]
 keywords:
-  it: []
+  it: [cocco]
   en: [coconut husk]
 frequency: 1
 cases:

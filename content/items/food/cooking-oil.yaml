@@ -5,7 +5,7 @@ synonyms:
   it: [olio di frittura, olio da cottura, olio vegetale esausto]
   en: [frying oil, used cooking oil, vegetable oil]
 keywords:
-  it: [olio, olio esausto, olio fritto, olio d'oliva, olio di semi, olio alimentare, olio scaduto, olio della friggitrice]
+  it: [olio, olio esausto, olio fritto, olio d'oliva, olio di semi, olio alimentare, olio scaduto, olio della friggitrice, olio per friggere]
   en: [oil, olive oil, sunflower oil, canola oil, fryer oil, rancid oil]
 frequency: 3
 cases:

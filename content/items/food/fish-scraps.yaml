@@ -5,8 +5,8 @@ synonyms:
   it: [pesce, lische]
   en: [fish, fish bones]
 keywords:
-  it: [spine di pesce, teste di pesce, squame, interiora, tonno, salmone, baccalà, sushi]
-  en: [fish skin, fish heads, fish guts, tuna, salmon, sushi]
+  it: [spine di pesce, teste di pesce, squame, interiora, tonno, salmone, baccalà, sushi, sardine, acciughe, alici, merluzzo, orata, spigola, sgombro, trota]
+  en: [fish skin, fish heads, fish guts, tuna, salmon, sushi, cod, sardines]
 frequency: 3
 cases:
   - streamId: organic

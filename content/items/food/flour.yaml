@@ -5,8 +5,8 @@ synonyms:
   it: [semola, crusca]
   en: [semolina, bran]
 keywords:
-  it: [fecola, amido, cacao in polvere, farina con farfalline]
-  en: [cornflour, cornstarch, cocoa powder, cake mix]
+  it: [fecola, amido, cacao in polvere, farina con farfalline, latte in polvere, bicarbonato]
+  en: [cornflour, cornstarch, cocoa powder, cake mix, cornmeal, baking soda]
 frequency: 2
 cases:
   - streamId: organic

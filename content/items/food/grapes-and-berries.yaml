@@ -5,7 +5,7 @@ synonyms:
   it: [raspo d'uva]
   en: [grape stalk]
 keywords:
-  it: [uva, acini, vinacce, fragole, mirtilli, lamponi, piccioli]
+  it: [uva, acini, vinacce, fragole, mirtilli, lamponi, piccioli, more, bacche]
   en: [grapes, berries, strawberries, blueberries, raspberries]
 frequency: 2
 cases:

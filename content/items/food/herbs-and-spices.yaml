@@ -5,7 +5,7 @@ synonyms:
   it: [spezie, erbe aromatiche]
   en: [herbs, spices]
 keywords:
-  it: [odori, basilico, prezzemolo, rosmarino, alloro, origano, pepe, peperoncino, cannella, zenzero]
+  it: [odori, basilico, prezzemolo, rosmarino, alloro, origano, pepe, peperoncino, cannella, zenzero, aromi, menta, salvia]
   en: [basil, parsley, rosemary, bay leaves, black pepper, cinnamon, ginger, seasoning]
 frequency: 2
 cases:

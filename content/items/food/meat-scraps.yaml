@@ -5,8 +5,8 @@ synonyms:
   it: [carne, carne cruda]
   en: [meat, raw meat]
 keywords:
-  it: [pollo, pelle di pollo, frattaglie, cotenna, hamburger, polpette, bistecca, abbacchio, grasso della carne]
-  en: [chicken, poultry, turkey, beef, pork, lamb, offal, gristle, burger]
+  it: [pollo, pelle di pollo, frattaglie, cotenna, hamburger, polpette, bistecca, abbacchio, grasso della carne, tacchino, coniglio, agnello, maiale, manzo, vitello, trippa]
+  en: [chicken, poultry, turkey, beef, pork, lamb, offal, gristle, burger, steak]
 frequency: 3
 cases:
   - streamId: organic

@@ -5,7 +5,7 @@ synonyms:
   it: [gusci di molluschi, gusci di cozze, gusci di vongole]
   en: [mussel shells, clam shells, oyster shells]
 keywords:
-  it: [cozze, vongole, ostriche, telline, frutti di mare, capesante, gusci di lumache]
+  it: [cozze, vongole, ostriche, telline, frutti di mare, capesante, gusci di lumache, molluschi, lumache]
   en: [shellfish, mussels, clams, oysters, scallops, snail shells]
 frequency: 2
 cases:

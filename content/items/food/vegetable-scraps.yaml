@@ -5,7 +5,7 @@ synonyms:
   it: [verdura, ortaggi]
   en: [vegetables, veg peelings]
 keywords:
-  it: [pomodori, zucchine, melanzane, peperoni, carote, cetrioli, finocchi, sedano, rape, ravanelli, asparagi]
+  it: [pomodori, zucchine, melanzane, peperoni, carote, cetrioli, finocchi, sedano, rape, ravanelli, asparagi, pelati, barbabietole]
   en: [veggies, tomatoes, courgette, zucchini, aubergine, eggplant, peppers, carrots, cucumber, celery, beetroot, asparagus]
 frequency: 3
 cases:

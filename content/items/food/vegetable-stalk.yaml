@@ -5,7 +5,7 @@ synonyms:
   it: [scarti di carciofo, gambi]
   en: [artichoke leaves, cabbage core]
 keywords:
-  it: [carciofi, broccoli, broccoletti, cavolo, cavolfiore, verza]
+  it: [carciofi, broccoli, broccoletti, cavolo, cavolfiore, verza, cavoletti, cardi]
   en: [artichoke, broccoli, cabbage, cauliflower, sprouts]
 frequency: 3
 cases:

@@ -5,7 +5,7 @@ synonyms:
   it: [sottolavabo, armadietto del bagno]
   en: [vanity unit, medicine cabinet]
 keywords:
-  it: [specchiera, colonna del bagno]
+  it: [specchiera, colonna del bagno, arredo bagno]
   en: [bathroom vanity]
 frequency: 1
 cases:

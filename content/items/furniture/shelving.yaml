@@ -5,7 +5,7 @@ synonyms:
   it: [scaffalatura]
   en: [shelving]
 keywords:
-  it: [rastrelliera, scaffale di metallo]
+  it: [rastrelliera, scaffale di metallo, espositore]
   en: [storage rack]
 frequency: 1
 cases:

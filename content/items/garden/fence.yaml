@@ -5,8 +5,8 @@ synonyms:
   it: [staccionata, rete metallica, steccato]
   en: [fencing, wire mesh]
 keywords:
-  it: [paletti, graticcio, grigliato, cannicciato, arelle]
-  en: [chicken wire, chain link, fence post, trellis, lattice, tomato cage]
+  it: [paletti, graticcio, grigliato, cannicciato, arelle, palo]
+  en: [chicken wire, chain link, fence post, trellis, lattice, tomato cage, pole, garden stake]
 frequency: 1
 cases:
   - streamId: bulky

@@ -5,7 +5,7 @@ synonyms:
   it: [pianta d'appartamento, pianta secca, piantina]
   en: [houseplant, dead plant, potted plant]
 keywords:
-  it: [gerani, orchidea, cactus, pianta grassa, ciclamino, stella di Natale, bonsai, bulbi, ficus]
+  it: [gerani, orchidea, cactus, pianta grassa, ciclamino, stella di Natale, bonsai, bulbi, ficus, pianta in vaso]
   en: [orchid, cactus, succulent, poinsettia, geranium, flower bulbs, seedlings]
 frequency: 2
 cases:

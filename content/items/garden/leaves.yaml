@@ -5,7 +5,7 @@ synonyms:
   it: [foglie secche, fogliame]
   en: [leaf, fallen leaves]
 keywords:
-  it: [aghi di pino]
+  it: [aghi di pino, aghi di abete]
   en: [pine needles, foliage]
 frequency: 2
 cases:

@@ -5,7 +5,7 @@ synonyms:
   it: [terra, terra dei vasi]
   en: [soil, potting compost]
 keywords:
-  it: [torba, humus, substrato]
+  it: [torba, humus, substrato, compost]
   en: [dirt, earth, peat, topsoil, potting mix]
 frequency: 2
 cases:

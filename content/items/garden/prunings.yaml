@@ -5,7 +5,7 @@ synonyms:
   it: [rami, ramaglie, frasche]
   en: [branches, hedge trimmings, twigs]
 keywords:
-  it: [siepe, rametti, sterpaglie, rovi, arbusti, cespugli, edera, foglie di palma, canne, oleandro]
+  it: [siepe, rametti, sterpaglie, rovi, arbusti, cespugli, edera, foglie di palma, canne, oleandro, legno da potatura, ramoscelli]
   en: [shrubs, bushes, brushwood, brambles, ivy, vines, palm fronds, tree limbs]
 frequency: 2
 cases:

@@ -6,7 +6,7 @@ synonyms:
   en: [instant ice pack, cold compress]
 keywords:
   it: [cuscinetto gel caldo freddo, fascia autoriscaldante, scaldamani monouso]
-  en: [hot and cold gel pack, heat wrap, disposable hand warmer]
+  en: [hot and cold gel pack, heat wrap, disposable hand warmer, hot pack]
 frequency: 1
 cases:
   - streamId: residual

@@ -5,7 +5,7 @@ synonyms:
   it: [lastra radiografica, lastre mediche]
   en: [X-ray film, radiograph]
 keywords:
-  it: [lastre, raggi X, ecografia, mammografia]
+  it: [lastre, raggi X, ecografia, mammografia, pellicola radiografica]
   en: [xray, ultrasound print, MRI film]
 frequency: 1
 cases:

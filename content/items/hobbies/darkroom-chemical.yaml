@@ -5,7 +5,7 @@ synonyms:
   it: [acidi fotografici, fissaggio fotografico]
   en: [photographic chemicals, photo developer]
 keywords:
-  it: [camera oscura]
+  it: [camera oscura, prodotti fotochimici]
   en: [photo fixer]
 frequency: 1
 cases:

@@ -5,7 +5,7 @@ synonyms:
   it: [tappetino d'ingresso]
   en: [door mat, welcome mat]
 keywords:
-  it: [zerbino di cocco]
+  it: [zerbino di cocco, stuoia]
   en: [coir mat]
 frequency: 1
 cases:

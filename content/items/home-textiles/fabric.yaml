@@ -5,7 +5,7 @@ synonyms:
   it: [tessuto, tessili, scampoli]
   en: [cloth, textiles, fabric remnants]
 keywords:
-  it: [cotone, seta, lino, velluto, poliestere, raso, tulle, flanella]
+  it: [cotone, seta, lino, velluto, poliestere, raso, tulle, flanella, feltro]
   en: [cotton, silk, linen, velvet, polyester, satin]
 frequency: 2
 cases:

@@ -5,7 +5,7 @@ synonyms:
   it: [gomitolo, filato]
   en: [yarn, knitting wool]
 keywords:
-  it: [matassa, cashmere]
+  it: [matassa, cashmere, filo di lana]
   en: [skein, cashmere]
 frequency: 1
 cases:

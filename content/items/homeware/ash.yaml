@@ -5,7 +5,7 @@ synonyms:
   it: [cenere del camino, cenere di legna]
   en: [fireplace ash, wood ash]
 keywords:
-  it: [cenere di pellet, cenere della stufa, fuliggine, brace spenta]
+  it: [cenere di pellet, cenere della stufa, fuliggine, brace spenta, cenere del caminetto]
   en: [soot, cinders, embers]
 frequency: 2
 cases:

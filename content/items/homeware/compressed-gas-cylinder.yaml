@@ -5,8 +5,8 @@ synonyms:
   it: [bombola non ricaricabile]
   en: [non-refillable cylinder]
 keywords:
-  it: [gas compresso, bombola di argon, protossido di azoto, anidride carbonica]
-  en: [compressed gas, argon cylinder, nitrous oxide, CO2 cartridge]
+  it: [gas compresso, bombola di argon, protossido di azoto, anidride carbonica, acetilene, freon]
+  en: [compressed gas, argon cylinder, nitrous oxide, CO2 cartridge, freon]
 frequency: 1
 cases:
   - streamId: ask-ama

@@ -5,7 +5,7 @@ synonyms:
   it: [bomboletta da campeggio, cartuccia di butano]
   en: [camping gas canister, butane cartridge]
 keywords:
-  it: [Campingaz, cartuccia di gas non ricaricabile, bomboletta del fornelletto, ricarica gas per accendini]
+  it: [Campingaz, cartuccia di gas non ricaricabile, bomboletta del fornelletto, ricarica gas per accendini, bombola da campeggio]
   en: [Campingaz, fuel canister, single-use propane cylinder, lighter refill]
 frequency: 1
 cases:

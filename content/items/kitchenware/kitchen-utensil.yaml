@@ -6,7 +6,7 @@ synonyms:
   en: [cooking utensils, kitchenware]
 keywords:
   it: [casalinghi]
-  en: [utensils, kitchen gadget]
+  en: [utensils, kitchen gadget, housewares]
 frequency: 2
 cases:
   - when:

@@ -5,7 +5,7 @@ synonyms:
   it: [imballaggio multistrato, imballaggio multimateriale]
   en: [multilayer packaging, mixed-material packaging]
 keywords:
-  it: [carta accoppiata, accoppiato]
+  it: [carta accoppiata, accoppiato, contenitore in poliaccoppiato]
   en: [laminated packaging]
 frequency: 3
 cases:

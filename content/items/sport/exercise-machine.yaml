@@ -5,7 +5,7 @@ synonyms:
   it: [vogatore, ellittica]
   en: [rowing machine, cross trainer]
 keywords:
-  it: [attrezzi da palestra, stepper, spin bike]
+  it: [attrezzi da palestra, stepper, spin bike, attrezzi ginnici]
   en: [exercise equipment, elliptical, home gym]
 frequency: 1
 cases:

@@ -5,8 +5,8 @@ synonyms:
   it: [mazza da golf, bastone da hockey]
   en: [golf club, hockey stick]
 keywords:
-  it: [stecca da biliardo, attrezzatura sportiva, sacca da golf, arco da tiro]
-  en: [cricket bat, pool cue, sports equipment, golf bag, archery bow]
+  it: [stecca da biliardo, attrezzatura sportiva, sacca da golf, arco da tiro, articoli sportivi]
+  en: [cricket bat, pool cue, sports equipment, golf bag, archery bow, putter]
 frequency: 1
 cases:
   - streamId: bulky

@@ -5,7 +5,7 @@ synonyms:
   it: [occhialini, pinne, boccaglio]
   en: [swimming goggles, flippers, snorkel]
 keywords:
-  it: [cuffia da piscina, tavoletta da nuoto, maschera da sci]
+  it: [cuffia da piscina, tavoletta da nuoto, maschera da sci, cuffia da bagno]
   en: [swim cap, swim fins, kickboard, pool noodle, ski goggles]
 frequency: 1
 cases:

@@ -5,7 +5,7 @@ synonyms:
   it: [bolletta, fattura, lettera]
   en: [documents, bill, letter]
 keywords:
-  it: [documenti, estratto conto, posta, corrispondenza, contratto, busta paga, referto, scartoffie, assegno]
+  it: [documenti, estratto conto, posta, corrispondenza, contratto, busta paga, referto, scartoffie, assegno, fascicolo, registro, carta stampata]
   en: [mail, post, invoice, bank statement, payslip, confidential papers, cheque]
 frequency: 2
 cases:

@@ -5,7 +5,7 @@ synonyms:
   it: [quadernone, blocco note, taccuino]
   en: [notebook, notepad]
 keywords:
-  it: [bloc-notes, quaderno a spirale, album da disegno, blocchetto]
+  it: [bloc-notes, quaderno a spirale, album da disegno, blocchetto, block notes]
   en: [spiral notebook, sketchbook, writing pad, workbook]
 frequency: 2
 cases:

@@ -5,7 +5,7 @@ synonyms:
   it: [cartellina portadocumenti, faldone]
   en: [file folder, document wallet]
 keywords:
-  it: [carpetta, cartella sospesa, divisori per raccoglitore]
+  it: [carpetta, cartella sospesa, divisori per raccoglitore, cartelletta]
   en: [hanging file, manila folder, file dividers]
 frequency: 2
 cases:

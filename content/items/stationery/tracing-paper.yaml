@@ -5,7 +5,7 @@ synonyms:
   it: [carta da ricalco]
   en: [drafting vellum]
 keywords:
-  it: [pergamena]
+  it: [pergamena, carta lucida]
   en: [vellum]
 frequency: 1
 cases:

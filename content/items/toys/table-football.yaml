@@ -6,7 +6,7 @@ synonyms:
   en: [foosball table, table tennis table]
 keywords:
   it: [biliardo]
-  en: [pool table, billiard table]
+  en: [pool table, billiard table, ping pong table]
 frequency: 1
 cases:
   - streamId: bulky

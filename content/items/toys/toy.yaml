@@ -6,7 +6,7 @@ synonyms:
   en: [children's toy]
 keywords:
   it: [balocco, giocarello]
-  en: [plaything]
+  en: [plaything, bath toy]
 frequency: 2
 cases:
   - when:

@@ -24,7 +24,7 @@ cases:
       en: Small, plastic or rubber
     qualifiers: [plastic, rubber, small]
     keywords:
-      it: [sellino, manopole]
+      it: [sellino, manopole, sella, campanello della bici]
       en: [bike saddle, handlebar grips]
     streamId: residual
     steps: [check-no-battery]

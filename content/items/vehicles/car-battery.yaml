@@ -5,7 +5,7 @@ synonyms:
   it: [batteria al piombo, batteria della moto]
   en: [lead-acid battery, motorcycle battery]
 keywords:
-  it: [batterie auto al piombo, accumulatore al piombo, batteria della macchina, batteria del motorino]
+  it: [batterie auto al piombo, accumulatore al piombo, batteria della macchina, batteria del motorino, batteria del camper, batteria del camion]
   en: [automotive battery, vehicle battery, marine battery]
 frequency: 1
 cases:

@@ -5,7 +5,7 @@ synonyms:
   it: [pezzi di auto, ricambi moto]
   en: [auto parts, motorcycle parts]
 keywords:
-  it: [paraurti, marmitta, ammortizzatore, motore, portiera, frizione, alternatore, catalizzatore, specchietto retrovisore, fanale, sedile auto, batteria di auto elettrica]
+  it: [paraurti, marmitta, ammortizzatore, motore, portiera, frizione, alternatore, catalizzatore, specchietto retrovisore, fanale, sedile auto, batteria di auto elettrica, radiatore dell'auto, cruscotto, volante, fari, cintura di sicurezza]
   en: [bumper, exhaust, muffler, shock absorber, engine, alternator, catalytic converter, wing mirror, fender, EV battery]
 frequency: 1
 cases:

@@ -5,8 +5,8 @@ synonyms:
   it: [auto, macchina da rottamare, veicolo]
   en: [vehicle, scrap car]
 keywords:
-  it: [rottamazione, furgone, camper, roulotte, rimorchio]
-  en: [automobile, van, caravan, trailer, RV, truck]
+  it: [rottamazione, furgone, camper, roulotte, rimorchio, macchina]
+  en: [automobile, van, caravan, trailer, RV, truck, snowmobile]
 frequency: 1
 cases:
   - streamId: ask-ama

@@ -19,7 +19,19 @@ export const qualifiersSchema = z.record(idSchema, qualifierSchema);
 
 /** Words and phrases by their function in a query. `search/word-classes.yaml` defines each class. */
 export const wordClassesSchema = z.record(
-  z.enum(['stop', 'preposition', 'conjunction', 'negation', 'neutral', 'container', 'part']),
+  z.enum([
+    'stop',
+    'preposition',
+    'contents',
+    'destination',
+    'conjunction',
+    'negation',
+    'neutral',
+    'container',
+    'outerPack',
+    'part',
+    'shape',
+  ]),
   localizedListSchema,
 );
 

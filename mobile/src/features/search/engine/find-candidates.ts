@@ -1,6 +1,8 @@
 import type { CatalogueItem } from '@dove-va/content/src/items/item-schema';
+import { createCandidate, isTermComplete, recordWord, type Candidate } from './candidate';
 import { findNumberForms, listGenderForms } from './inflections';
 import type { Query, QueryWord } from './parse-query';
+import { canNameThing } from './parse-words';
 import { Points } from './points';
 import {
   NEGATION_PREFIX,
@@ -10,32 +12,22 @@ import {
   type Term,
 } from './search-index';
 
-/** A term that shares words with the query. Bit `i` of a mask stands for `query.words[i]`. */
-export interface Candidate {
-  term: Term;
-  /** The query words that the term has. */
-  termMask: number;
-  /** The query words that any term of the item has. */
-  itemMask: number;
-  /** The query word that is the term's head, if any. */
-  headWord: QueryWord | undefined;
-  matchedWordCount: number;
-  synonymCount: number;
-  /** The points for the words that the term has and lacks. */
-  score: number;
+/** Only this many items are examined word by word. */
+const SHORTLIST_LENGTH = 12;
+
+/** A word of the index that matches a query word, with the terms that have it. */
+interface Posting {
+  word: QueryWord;
+  form: string;
+  terms: Term[];
+  isSynonym: boolean;
 }
 
 /** Returns the words of the index that are `word`, apart from inflection. */
-export function listOwnForms(word: QueryWord, { language, postings }: LanguageIndex): string[] {
+function listOwnForms(word: QueryWord, { language, postings }: LanguageIndex): string[] {
   const text = word.isNegated ? NEGATION_PREFIX + word.text : word.text;
-  const isAdjective =
-    language === 'it' &&
-    !word.isHead &&
-    word.role !== 'noun' &&
-    word.qualifier?.group !== 'material';
-  return isAdjective
-    ? listGenderForms(text).filter((form) => postings.has(form))
-    : findNumberForms(text, language, postings);
+  const isAdjective = language === 'it' && !word.isHead && !canNameThing(word);
+  return isAdjective ? listGenderForms(text) : findNumberForms(text, language, postings);
 }
 
 function listSynonymForms(
@@ -44,95 +36,78 @@ function listSynonymForms(
 ): string[] {
   if (word.qualifier) return word.isHead ? [] : word.qualifier.forms;
   if (word.isNegated) return [];
-  const synonyms = findNumberForms(word.text, language, lexicon.synonyms).flatMap(
-    (form) => lexicon.synonyms.get(form) ?? [],
-  );
-  return Array.from(new Set(synonyms)).flatMap((synonym) =>
-    findNumberForms(synonym, language, postings),
-  );
+  return findNumberForms(word.text, language, lexicon.synonyms)
+    .flatMap((form) => lexicon.synonyms.get(form) ?? [])
+    .flatMap((synonym) => findNumberForms(synonym, language, postings));
 }
 
-function recordWord(
-  candidate: Candidate,
-  word: QueryWord,
-  wordBit: number,
-  form: string,
-  points: number,
-): void {
-  candidate.termMask |= wordBit;
-  candidate.matchedWordCount++;
-  candidate.score += points - Points.missingTermWord;
-  if (form === candidate.term.head && !candidate.headWord) {
-    candidate.headWord = word;
-    if (word.isHead && word.role !== 'neutral') candidate.score += Points.head;
+/** Lists synonyms last. A word of the index matches only the first query word that claims it. */
+function listPostings({ words, language }: Query, index: SearchIndex): Posting[] {
+  const [ownIndex, otherIndex] = orderIndexes(index, language);
+  const postings = new Map<Term[], Posting>();
+  function addForms(word: QueryWord, languageIndex: LanguageIndex, isSynonym: boolean): void {
+    const forms = isSynonym
+      ? listSynonymForms(word, languageIndex)
+      : listOwnForms(word, languageIndex);
+    for (const form of forms) {
+      const terms = languageIndex.postings.get(form);
+      if (terms && !postings.has(terms)) postings.set(terms, { word, form, terms, isSynonym });
+    }
   }
+
+  for (const word of words) {
+    addForms(word, ownIndex, false);
+    if (!word.isKnown || words.length === 1) addForms(word, otherIndex, false);
+  }
+  if (words.length > 1) words.forEach((word) => addForms(word, ownIndex, true));
+  return Array.from(postings.values());
 }
 
-function canRecordWord({ term, termMask, matchedWordCount }: Candidate, wordBit: number): boolean {
-  return (termMask & wordBit) === 0 && matchedWordCount < term.wordCount;
-}
-
-function createCandidate(term: Term): Candidate {
-  const score = term.wordCount * Points.missingTermWord;
-  return {
-    term,
-    termMask: 0,
-    itemMask: 0,
-    headWord: undefined,
-    matchedWordCount: 0,
-    synonymCount: 0,
-    score,
-  };
-}
-
-/** Returns every term that has a word of the query. Synonyms add to a candidate but create none. */
-export function findCandidates({ words, language }: Query, index: SearchIndex): Candidate[] {
+/** A synonym adds to a candidate but creates none. */
+function collectCandidates(postings: Posting[]): Candidate[] {
   const candidates = new Map<Term, Candidate>();
   const itemMasks = new Map<CatalogueItem, number>();
-  const [ownIndex, otherIndex] = orderIndexes(index, language);
-  const usedForms = new Set<string>();
-
-  words.forEach((word, wordIndex) => {
-    const wordBit = 1 << wordIndex;
-    const points = word.role === 'neutral' ? Points.neutralWord : Points.termWord;
-    const ownForms = listOwnForms(word, ownIndex);
-    const sources = [{ forms: ownForms, postings: ownIndex.postings }];
-    if (ownForms.length === 0 || words.length === 1) {
-      sources.push({ forms: listOwnForms(word, otherIndex), postings: otherIndex.postings });
-    }
-    const isRepeated = ownForms.some((form) => usedForms.has(form));
-    for (const { forms, postings } of sources) {
-      for (const form of forms) {
-        usedForms.add(form);
-        postings.get(form)?.forEach((term) => {
-          itemMasks.set(term.item, (itemMasks.get(term.item) ?? 0) | wordBit);
-          const candidate = candidates.get(term) ?? createCandidate(term);
-          candidates.set(term, candidate);
-          if (!isRepeated && canRecordWord(candidate, wordBit))
-            recordWord(candidate, word, wordBit, form, points);
-        });
+  for (const { word, form, terms, isSynonym } of postings) {
+    terms.forEach((term) => {
+      let candidate = candidates.get(term);
+      if (!isSynonym) {
+        itemMasks.set(term.item, (itemMasks.get(term.item) ?? 0) | word.bit);
+        candidate ??= createCandidate(term);
+        candidates.set(term, candidate);
       }
-    }
-  });
-
-  if (words.length > 1) {
-    words.forEach((word, wordIndex) => {
-      const wordBit = 1 << wordIndex;
-      for (const form of listSynonymForms(word, ownIndex)) {
-        if (usedForms.has(form)) continue;
-        usedForms.add(form);
-        ownIndex.postings.get(form)?.forEach((term) => {
-          const candidate = candidates.get(term);
-          if (!candidate || !canRecordWord(candidate, wordBit)) return;
-          if (word.qualifier && form === term.head) return;
-          recordWord(candidate, word, wordBit, form, Points.synonym);
-          candidate.synonymCount++;
-        });
-      }
+      if (candidate) recordWord(candidate, word, form, isSynonym);
     });
   }
+  candidates.forEach((candidate) => {
+    candidate.itemMask = itemMasks.get(candidate.term.item) ?? 0;
+  });
+  return Array.from(candidates.values());
+}
 
-  const list = Array.from(candidates.values());
-  for (const candidate of list) candidate.itemMask = itemMasks.get(candidate.term.item) ?? 0;
-  return list;
+function countBits(mask: number): number {
+  let count = 0;
+  for (let rest = mask; rest > 0; rest >>= 1) count += rest & 1;
+  return count;
+}
+
+/** Returns the best term of each of the items that share most with the query. */
+export function findCandidates(query: Query, index: SearchIndex): Candidate[] {
+  const thingMask = query.words.filter(canNameThing).reduce((mask, { bit }) => mask | bit, 0);
+  const bestByItem = new Map<CatalogueItem, { candidate: Candidate; estimate: number }>();
+  collectCandidates(listPostings(query, index)).forEach((candidate) => {
+    const { term, termMask, itemMask, headWord, score } = candidate;
+    const matchedThingMask = termMask & thingMask;
+    const isRelevant = matchedThingMask === thingMask || (matchedThingMask !== 0 && headWord);
+    if (!isRelevant) return;
+    // Any further word may be explained for a complete term; otherwise only the item's own words.
+    const explainableMask =
+      (isTermComplete(candidate) ? thingMask : itemMask & thingMask) & ~termMask;
+    const estimate = score + countBits(explainableMask) * Points.itemWord;
+    const best = bestByItem.get(term.item);
+    if (!best || estimate > best.estimate) bestByItem.set(term.item, { candidate, estimate });
+  });
+  return Array.from(bestByItem.values())
+    .sort((a, b) => b.estimate - a.estimate)
+    .slice(0, SHORTLIST_LENGTH)
+    .map(({ candidate }) => candidate);
 }

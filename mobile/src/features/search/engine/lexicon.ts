@@ -7,8 +7,17 @@ import type { Language } from '@dove-va/contract/src/language';
 import { normalizeText } from '@dove-va/contract/src/normalize-text';
 import { listModifierForms, listNounForms } from './inflections';
 
-const FUNCTION_CLASSES = ['stop', 'preposition', 'conjunction', 'negation'] as const;
+const FUNCTION_CLASSES = [
+  'stop',
+  'preposition',
+  'contents',
+  'destination',
+  'conjunction',
+  'negation',
+] as const;
+const NOUN_CLASSES = ['container', 'outerPack', 'part', 'shape'] as const;
 
+export type NounClass = (typeof NOUN_CLASSES)[number];
 export type FunctionClass = (typeof FUNCTION_CLASSES)[number];
 
 export interface Qualifier extends QualifierDefinition {
@@ -23,12 +32,15 @@ export interface Lexicon {
   qualifiers: Map<string, Qualifier>;
   qualifiersById: Map<string, Qualifier>;
   neutralWords: Set<string>;
-  containers: Set<string>;
-  parts: Set<string>;
+  nounClasses: Map<string, NounClass>;
   /** Not inflected: look words up with `findNumberForms`. */
   nonWasteWords: Set<string>;
   /** Not inflected: look words up with `findNumberForms`. */
   synonyms: Map<string, string[]>;
+}
+
+export function isPreposition(functionClass: FunctionClass | undefined): boolean {
+  return functionClass === 'preposition' || functionClass === 'contents';
 }
 
 function indexSynonyms(groups: string[][]): Map<string, string[]> {
@@ -51,6 +63,11 @@ export function buildLexicon(vocabulary: Vocabulary, language: Language): Lexico
     for (const word of listWords(wordClass)) functionWords.set(word, wordClass);
   }
 
+  const nounClasses = new Map<string, NounClass>();
+  for (const wordClass of NOUN_CLASSES) {
+    for (const word of listWords(wordClass).flatMap(inflectNoun)) nounClasses.set(word, wordClass);
+  }
+
   const qualifiers = new Map<string, Qualifier>();
   const qualifiersById = new Map<string, Qualifier>();
   for (const [id, definition] of Object.entries(vocabulary.qualifiers)) {
@@ -65,8 +82,7 @@ export function buildLexicon(vocabulary: Vocabulary, language: Language): Lexico
     qualifiers,
     qualifiersById,
     neutralWords: new Set(listWords('neutral').flatMap(inflectModifier)),
-    containers: new Set(listWords('container').flatMap(inflectNoun)),
-    parts: new Set(listWords('part').flatMap(inflectNoun)),
+    nounClasses,
     nonWasteWords: new Set(vocabulary.nonWasteWords[language].map(normalizeText)),
     synonyms: indexSynonyms(vocabulary.wordSynonyms[language]),
   };
@@ -82,4 +98,12 @@ export function listVocabularyWords(
     .concat(wordClasses.neutral[language], wordClasses.preposition[language])
     .map(normalizeText)
     .filter((word) => !word.includes(' '));
+}
+
+/** Returns the qualifiers that single words of the normalized `text` name. */
+export function findQualifiers(text: string, { qualifiers }: Lexicon): Qualifier[] {
+  return text
+    .split(' ')
+    .map((word) => qualifiers.get(word))
+    .filter((qualifier) => qualifier !== undefined);
 }

@@ -3,53 +3,71 @@ import { rankMatches, Tier, type Match } from './match';
 import { matchOneEdit, matchText } from './match-text';
 import { matchWords } from './match-words';
 import { isNonWasteQuery, parseQuery, type Query } from './parse-query';
-import { correctUnknownWords, joinCompounds } from './rewrite-query';
-import type { SearchIndex } from './search-index';
+import { correctUnknownWords, generalizeHead, joinCompounds } from './rewrite-query';
+import type { LanguageIndex, SearchIndex } from './search-index';
 import type { Correction } from './spelling';
 
 /** Returns the query from its first meaningful word on: "bott" for "dove butto la bott". */
-function stripQuestion({ text, words }: Query): string {
-  const offset = words[0] ? ` ${text} `.indexOf(` ${words[0].text} `) : 0;
-  return words[0]?.isNegated ? text : text.slice(Math.max(offset, 0));
+function stripQuestion({ text, words: [firstWord] }: Query): string {
+  if (!firstWord || firstWord.isNegated) return text;
+  return text.slice(Math.max(` ${text} `.indexOf(` ${firstWord.text} `), 0));
 }
 
-function matchRewrite(
-  { text, isUncertain }: Correction,
-  language: Language,
-  index: SearchIndex,
-): Match[] {
-  const query = parseQuery(text, index, language);
-  if (isNonWasteQuery(query, index)) return [];
-  return matchWords(query, index).map((match) => {
-    // The other words of an exact term confirm a doubtful correction: "olio di semu".
-    const isConfirmed = match.tier === Tier.exact && query.words.length > 1;
-    const isApproximate = match.isApproximate || (isUncertain && !isConfirmed);
-    return { ...match, tier: Tier.words, isApproximate };
+function matchRewrites(rewrites: Correction[], language: Language, index: SearchIndex): Match[] {
+  return rewrites.flatMap(({ text, isUncertain }) => {
+    const query = parseQuery(text, index, language);
+    if (isNonWasteQuery(query, index)) return [];
+    return matchWords(query, index).map((match) => ({
+      ...match,
+      tier: Tier.words,
+      isApproximate: match.isApproximate || isUncertain,
+    }));
   });
 }
 
-/** Keeps exact terms, and suggests the names that the word starts: "cane" may become "canestro". */
-function restrictToNames(
+/**
+ * Filters the matches of a query that names no waste. An exact term stays, and a name that the
+ * query starts becomes a suggestion, since "cane" may be on its way to "canestro".
+ */
+function filterNonWasteMatches(
   matches: Match[],
-  { text }: Query,
-  index: SearchIndex,
-  language: Language,
+  text: string,
+  { language, lexicon }: LanguageIndex,
 ): Match[] {
   return matches.flatMap((match) => {
-    const { term, tier } = match;
-    if (
-      tier === Tier.exact &&
-      (term.language === language ||
-        term.wordCount > 1 ||
-        !index[language].lexicon.nonWasteWords.has(text))
-    )
+    const isOwnLanguage = match.term.language === language;
+    if (match.tier === Tier.exact && (isOwnLanguage || !lexicon.nonWasteWords.has(text)))
       return match;
-    const startsName =
-      term.isName &&
-      term.language === language &&
-      term.item.name[language].toLowerCase().startsWith(text);
+    const startsName = isOwnLanguage && match.term.isName && match.term.text.startsWith(text);
     return startsName ? { ...match, isApproximate: true } : [];
   });
+}
+
+function isConfident(match: Match): boolean {
+  return !match.isApproximate;
+}
+
+/** Runs the matchers from the strictest to the loosest, and stops once the query is understood. */
+function collectMatches(
+  query: Query,
+  index: SearchIndex,
+  language: Language,
+  itemLimit: number,
+): Match[] {
+  const texts = Array.from(new Set([query.text, stripQuestion(query)]));
+  const matches = texts.flatMap((text) => matchText(text, index, language, itemLimit));
+  const isPartOfTerm = matches.some(({ tier }) => tier <= Tier.substring);
+  const isHalfTyped = isPartOfTerm && query.words.some((word) => !word.isKnown);
+  if (!isHalfTyped) matches.push(...matchWords(query, index));
+
+  if (isNonWasteQuery(query, index))
+    return filterNonWasteMatches(matches, query.text, index[language]);
+  if (matches.some(({ tier }) => tier <= Tier.substring)) return matches;
+
+  const corrections = [...joinCompounds(query, index), ...correctUnknownWords(query, index)];
+  matches.push(...matchOneEdit(query, index), ...matchRewrites(corrections, query.language, index));
+  if (matches.some(isConfident)) return matches;
+  return [...matchRewrites(generalizeHead(query), query.language, index), ...matches];
 }
 
 /** Returns the best match of each item for `rawText`, best first. */
@@ -61,23 +79,10 @@ export function matchQuery(
 ): Match[] {
   const query = parseQuery(rawText, index, language);
   if (query.text === '') return [];
-
-  const texts = Array.from(new Set([query.text, stripQuestion(query)]));
-  const textMatches = texts.flatMap((text) => matchText(text, index, language, itemLimit));
-  const isPartOfTerm = textMatches.some(({ tier }) => tier <= Tier.substring);
-  const isHalfTypedTerm = isPartOfTerm && query.words.some((word) => !word.isKnown);
-  if (isHalfTypedTerm) return rankMatches(textMatches, language);
-
-  const matches = textMatches.concat(matchWords(query, index));
-  if (isNonWasteQuery(query, index)) {
-    return rankMatches(restrictToNames(matches, query, index, language), language);
-  }
-  if (isPartOfTerm || matches.some(({ tier }) => tier === Tier.exact))
-    return rankMatches(matches, language);
-
-  const rewrites = [...joinCompounds(query, index), ...correctUnknownWords(query, index)];
-  const rewriteMatches = rewrites.flatMap((rewrite) =>
-    matchRewrite(rewrite, query.language, index),
-  );
-  return rankMatches(matches.concat(matchOneEdit(query, index), rewriteMatches), language);
+  const matches = collectMatches(query, index, language, itemLimit);
+  // Beside a confident answer, items that share only some of the words are noise.
+  const relevantMatches = matches.some(isConfident)
+    ? matches.filter((match) => isConfident(match) || match.tier !== Tier.words)
+    : matches;
+  return rankMatches(relevantMatches, language);
 }

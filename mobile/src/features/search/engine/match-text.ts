@@ -7,21 +7,18 @@ import { findCorrections } from './spelling';
 
 /** A shorter last word counts as half typed even if it is a word: "can" may become "candle". */
 const MIN_COMPLETE_WORD_LENGTH = 4;
+/** From this length a whole word outranks a half-typed one: "fur coat" before "furniture". */
+const MIN_WHOLE_WORD_LENGTH = 3;
 /** An item often has several matching terms, so a scan reads this many lines for each result. */
 const LINES_PER_RESULT = 3;
 
 type Placement = Pick<Match, 'tier' | 'score' | 'isApproximate'>;
 
 /** Classifies the occurrence of `text` in `termText`. */
-function classifyOccurrence(
-  text: string,
-  termText: string,
-  term: Term,
-  isLastWordComplete: boolean,
-): Placement {
-  if (termText === text)
+function classifyOccurrence(text: string, term: Term, isLastWordComplete: boolean): Placement {
+  if (term.text === text)
     return { tier: Tier.exact, score: Number.MAX_SAFE_INTEGER, isApproximate: false };
-  const paddedTermText = ` ${termText} `;
+  const paddedTermText = ` ${term.text} `;
   const offset = paddedTermText.indexOf(` ${text}`);
   const hasWholeWords = paddedTermText.includes(` ${text} `);
   if (offset === -1 || (isLastWordComplete && !hasWholeWords)) {
@@ -30,7 +27,11 @@ function classifyOccurrence(
   if (isLastWordComplete && !` ${text} `.includes(` ${term.head} `)) {
     return { tier: Tier.modifier, score: 0, isApproximate: offset > 0 && !text.includes(' ') };
   }
-  return { tier: offset === 0 ? Tier.prefix : Tier.substring, score: 0, isApproximate: false };
+  return {
+    tier: offset === 0 ? Tier.prefix : Tier.substring,
+    score: Number(hasWholeWords && text.length >= MIN_WHOLE_WORD_LENGTH),
+    isApproximate: false,
+  };
 }
 
 function isCompleteWord(word: string, index: LanguageIndex): boolean {
@@ -64,7 +65,6 @@ export function matchText(
     if (!term || matches.has(term)) return;
     const { tier, score, isApproximate } = classifyOccurrence(
       text,
-      termText,
       term,
       isComplete[language] || isComplete[term.language],
     );

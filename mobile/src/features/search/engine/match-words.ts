@@ -1,110 +1,103 @@
-import type { CatalogueItem } from '@dove-va/content/src/items/item-schema';
-import {
-  explainWord,
-  hasContainerCase,
-  isDangerousStream,
-  profileWord,
-  type WordProfile,
-} from './explain-word';
-import { findCandidates, type Candidate } from './find-candidates';
+import { hasItemWord, hasTermWord, isTermComplete, type Candidate } from './candidate';
+import { explainWord, isDangerIgnored } from './explain-word';
+import { findCandidates } from './find-candidates';
+import { findQualifiers, type Lexicon } from './lexicon';
 import { Tier, type Match } from './match';
-import type { Query } from './parse-query';
+import type { Query, QueryWord } from './parse-query';
 import { canNameThing } from './parse-words';
 import { Points } from './points';
-import type { LanguageIndex, SearchIndex, Term } from './search-index';
-import { selectCase } from './select-case';
+import type { LanguageIndex, SearchIndex } from './search-index';
+import { findEmptyCase, selectCase } from './select-case';
+import { isDangerousStream } from './word-streams';
 
-/** Only this many candidates are examined word by word. */
-const SHORTLIST_LENGTH = 16;
-
-function countBits(mask: number): number {
-  let count = 0;
-  for (let rest = mask; rest > 0; rest >>= 1) count += rest & 1;
-  return count;
+/**
+ * Returns the container in "flacone di acetone" if the candidate, its contents, decides the
+ * answer: the contents are dangerous, are still there, or have a case for their empty container.
+ */
+function findContainerWord(candidate: Candidate, extraWords: QueryWord[]): QueryWord | undefined {
+  const { term, headWord } = candidate;
+  if (!isTermComplete(candidate) || headWord?.nounClass === 'container' || headWord?.qualifier)
+    return undefined;
+  const isFull = extraWords.some((word) => word.qualifier?.id === 'full');
+  if (!isFull && !isDangerousStream(term.streamId) && findEmptyCase(term.item) === null)
+    return undefined;
+  return extraWords.find(
+    (word) =>
+      word.isHead && (word.nounClass === 'container' || (word.nounClass === 'outerPack' && isFull)),
+  );
 }
 
-/** Returns the best candidate of each of the most promising items. */
-function shortlistCandidates(candidates: Candidate[], thingMask: number): Candidate[] {
-  const bestByItem = new Map<CatalogueItem, { candidate: Candidate; estimate: number }>();
-  for (const candidate of candidates) {
-    const { term, termMask, itemMask, headWord, score } = candidate;
-    const matchedThings = termMask & thingMask;
-    const isRelevant = matchedThings === thingMask || (matchedThings !== 0 && headWord);
-    if (!isRelevant) continue;
-    const estimate = score + countBits(itemMask & ~termMask & thingMask) * Points.itemWord;
-    const best = bestByItem.get(term.item);
-    if (!best || estimate > best.estimate) bestByItem.set(term.item, { candidate, estimate });
-  }
-  return Array.from(bestByItem.values())
-    .sort((a, b) => b.estimate - a.estimate)
-    .slice(0, SHORTLIST_LENGTH)
-    .map(({ candidate }) => candidate);
+/**
+ * Returns true if the term says more than the query and the item does not make up for it:
+ * "pannello del controsoffitto" for "pannello di sughero", "plastic knife" for "sharp knife".
+ */
+function isTermTooSpecific(candidate: Candidate, words: QueryWord[], lexicon: Lexicon): boolean {
+  if (isTermComplete(candidate)) return false;
+  const hasForeignWord = words.some(
+    (word) =>
+      word.role !== 'neutral' &&
+      word.position !== 'aside' &&
+      !hasTermWord(candidate, word) &&
+      !hasItemWord(candidate, word),
+  );
+  const hasUnstatedQualifier = findQualifiers(candidate.term.text, lexicon).some(
+    (qualifier) => !words.some((word) => word.qualifier === qualifier),
+  );
+  return hasForeignWord || (hasUnstatedQualifier && candidate.matchedWordCount < words.length);
 }
 
-/** A container of a harmless product is taken as empty; of a dangerous one, never. */
-function selectContainerCase({ item, streamId }: Term): number | null {
-  if (isDangerousStream(streamId)) return null;
-  const caseIndex = item.cases.findIndex(({ qualifiers }) => qualifiers?.includes('empty'));
-  return caseIndex > 0 ? caseIndex : null;
+/** Returns true if the query and the term name the same thing, in either order of words. */
+function hasSameSubject(candidate: Candidate, words: QueryWord[], caseWords: QueryWord[]): boolean {
+  if (candidate.headWord?.isHead) return true;
+  const isHeadCovered = words.some(
+    (word) =>
+      word.isHead &&
+      canNameThing(word) &&
+      (hasTermWord(candidate, word) || caseWords.includes(word)),
+  );
+  return isHeadCovered && isTermComplete(candidate);
 }
 
-function evaluateCandidate(
-  candidate: Candidate,
-  profiles: WordProfile[],
-  index: LanguageIndex,
-): Match {
-  const { term, termMask, headWord, matchedWordCount, synonymCount } = candidate;
-  const extraProfiles = profiles.filter(({ bit }) => (termMask & bit) === 0);
-  const extraWords = extraProfiles.map(({ word }) => word);
-  const isTermComplete = matchedWordCount === term.wordCount;
-  const selection = selectCase(term, extraWords, index);
+function evaluateCandidate(candidate: Candidate, words: QueryWord[], index: LanguageIndex): Match {
+  const { term, headWord, hasSynonym } = candidate;
+  const extraWords = words.filter((word) => !hasTermWord(candidate, word));
+  const containerWord = findContainerWord(candidate, extraWords);
+  const { caseWords, ...selection } = selectCase(candidate, words, index);
+  // The container of a harmless product is taken as empty; that of a dangerous one, never.
+  const isEmptyContainer = containerWord && !isDangerousStream(term.streamId);
+  const caseIndex = selection.caseIndex ?? (isEmptyContainer ? findEmptyCase(term.item) : null);
+  const answer = { candidate, streamId: (term.item.cases[caseIndex ?? 0] ?? term).streamId };
 
-  // "flacone di acetone": the item is the contents, and has a case for the container.
-  const isNamedByContents =
-    isTermComplete &&
-    !headWord?.isContainer &&
-    extraWords.some((word) => word.isHead && word.isContainer) &&
-    hasContainerCase(term);
-  const caseIndex = selection.caseIndex ?? (isNamedByContents ? selectContainerCase(term) : null);
-  const { streamId } = term.item.cases[caseIndex ?? 0] ?? term;
+  let score = candidate.score + (headWord?.entryIndex ?? 0) * Points.laterListEntry;
+  let isApproximate = isTermTooSpecific(candidate, words, index.lexicon);
+  if (containerWord) score += Points.itemWord + (headWord?.isHead ? 0 : Points.head);
+  else isApproximate ||= !hasSameSubject(candidate, words, caseWords);
 
-  let score = candidate.score + (isNamedByContents && !headWord?.isHead ? Points.head : 0);
-  let hasUnexplainedWord = false;
-  for (const profile of extraProfiles) {
-    const points = selection.caseWords.includes(profile.word)
+  for (const word of extraWords) {
+    if (word === containerWord) continue;
+    const points = caseWords.includes(word)
       ? Points.caseWord
-      : explainWord(profile, candidate, streamId, index);
-    if (points === null) hasUnexplainedWord = true;
-    else score += points;
+      : explainWord(word, answer, index.lexicon);
+    if (points === null) {
+      isApproximate = true;
+      if (word.qualifier || isDangerIgnored(word, answer.streamId)) score += Points.conflict;
+    } else {
+      const isStrongEvidence = isTermComplete(candidate) || hasItemWord(candidate, word);
+      score += isStrongEvidence ? points : Math.min(points, Points.compatibleWord);
+    }
   }
 
-  const hasSameHead = headWord?.isHead === true;
-  const isReordered =
-    isTermComplete &&
-    profiles.some(
-      ({ word, bit }) =>
-        word.isHead &&
-        canNameThing(word) &&
-        ((termMask & bit) !== 0 || selection.caseWords.includes(word)),
-    );
-  const isExact = hasSameHead && isTermComplete && extraWords.length === 0 && synonymCount === 0;
-  const isApproximate = hasUnexplainedWord || !(hasSameHead || isReordered || isNamedByContents);
+  const isExact =
+    headWord?.isHead && isTermComplete(candidate) && extraWords.length === 0 && !hasSynonym;
   return { term, caseIndex, tier: isExact ? Tier.exact : Tier.words, score, isApproximate };
 }
 
 /** Returns the terms that share words with the query, in any order and grammatical number. */
 export function matchWords(query: Query, index: SearchIndex): Match[] {
-  const languageIndex = index[query.language];
-  const profiles = query.words.map((word, wordIndex) =>
-    profileWord(word, wordIndex, languageIndex),
-  );
-  const thingMask = profiles.reduce(
-    (mask, { word, bit }) => (canNameThing(word) ? mask | bit : mask),
-    0,
-  );
-  const matches = shortlistCandidates(findCandidates(query, index), thingMask).map((candidate) =>
-    evaluateCandidate(candidate, profiles, languageIndex),
-  );
-  // A query such as "vecchio" describes no thing, so it matches only a term that says the same.
-  return thingMask === 0 ? matches.filter(({ tier }) => tier === Tier.exact) : matches;
+  const { words, language } = query;
+  // A query such as "roba vecchia" names no thing, so it matches only a term that says the same.
+  const namesThing = words.some(canNameThing);
+  return findCandidates(query, index)
+    .filter((candidate) => namesThing || isTermComplete(candidate))
+    .map((candidate) => evaluateCandidate(candidate, words, index[language]));
 }

@@ -1,7 +1,8 @@
+import type { StreamId } from '@dove-va/content/src/streams/stream-id';
 import type { Language } from '@dove-va/contract/src/language';
 import { normalizeText } from '@dove-va/contract/src/normalize-text';
 import { findNumberForms } from './inflections';
-import type { Lexicon } from './lexicon';
+import type { Lexicon, NounClass } from './lexicon';
 import {
   canNameThing,
   isVocabularyEntry,
@@ -10,17 +11,22 @@ import {
   type ParsedWord,
 } from './parse-words';
 import { orderIndexes, type LanguageIndex, type SearchIndex } from './search-index';
+import { findOwnStream, isDangerousWord } from './word-streams';
 
 /** Sets of query words are stored as bit masks, so this must stay below 31. */
 const MAX_WORD_COUNT = 24;
 
 export interface QueryWord extends ParsedWord {
+  /** A power of two that stands for the word in a mask. */
+  bit: number;
   /** True if the word may be the one that says what the thing is. */
   isHead: boolean;
   /** True if the catalogue or the vocabulary has it, so that it is neither a typo nor half typed. */
   isKnown: boolean;
-  isContainer: boolean;
-  isPart: boolean;
+  nounClass: NounClass | undefined;
+  isDangerous: boolean;
+  /** The stream of the item that the word names by itself. */
+  ownStreamId: StreamId | undefined;
 }
 
 export interface Query {
@@ -47,10 +53,10 @@ export function isKnownWord(word: string, index: LanguageIndex): boolean {
 }
 
 /** Returns true if the query has nouns, and all of them are everyday words that name no waste. */
-export function isNonWasteQuery({ words }: Query, index: SearchIndex): boolean {
-  const nouns = words.filter(canNameThing);
+export function isNonWasteQuery({ words, language }: Query, index: SearchIndex): boolean {
+  const nouns = words.some(canNameThing) ? words.filter(canNameThing) : words;
   return (
-    nouns.length > 0 &&
+    nouns.some(({ text }) => isNonWasteWord(text, index[language])) &&
     nouns.every(({ text }) => isNonWasteWord(text, index.it) || isNonWasteWord(text, index.en))
   );
 }
@@ -73,10 +79,29 @@ function findHeads(words: ParsedWord[], language: Language, lexicon: Lexicon): S
 
   // Dictionaries file a pack under its contents: "yogurt (vasetto)".
   const asideNoun = words.find((word) => word.position === 'aside' && word.role === 'noun');
-  if (asideNoun && (lexicon.containers.has(asideNoun.text) || lexicon.parts.has(asideNoun.text))) {
-    heads.add(asideNoun);
-  }
+  if (asideNoun && lexicon.nounClasses.has(asideNoun.text)) heads.add(asideNoun);
   return heads;
+}
+
+function detectLanguage(
+  tokens: string[],
+  index: SearchIndex,
+  interfaceLanguage: Language,
+): Language {
+  const [ownIndex, otherIndex] = orderIndexes(index, interfaceLanguage);
+  const ownCount = tokens.filter((token) => isKnownWord(token, ownIndex)).length;
+  if (ownCount === tokens.length) return interfaceLanguage;
+  const otherCount = tokens.filter((token) => isKnownWord(token, otherIndex)).length;
+  return otherCount > ownCount ? otherIndex.language : interfaceLanguage;
+}
+
+/** Appends the qualifier `full` to a query such as "blister con pastiglie". */
+function addImpliedQualifier(words: ParsedWord[], index: LanguageIndex): ParsedWord[] {
+  const contents = words.find(
+    (word) => word.isContents && word.role === 'noun' && isDangerousWord(word.text, index),
+  );
+  const qualifier = index.lexicon.qualifiersById.get('full');
+  return contents ? [...words, { ...contents, text: '', role: 'qualifier', qualifier }] : words;
 }
 
 export function parseQuery(
@@ -85,23 +110,26 @@ export function parseQuery(
   interfaceLanguage: Language,
 ): Query {
   const tokens = tokenizeText(rawText);
-  const [ownIndex, otherIndex] = orderIndexes(index, interfaceLanguage);
-  const ownTokens = tokens.filter((token) => isKnownWord(token, ownIndex));
-  const otherTokens =
-    ownTokens.length === tokens.length
-      ? []
-      : tokens.filter((token) => isKnownWord(token, otherIndex));
-  const { language, lexicon } = otherTokens.length > ownTokens.length ? otherIndex : ownIndex;
+  const language = detectLanguage(tokens, index, interfaceLanguage);
+  const languageIndex = index[language];
+  const { lexicon } = languageIndex;
 
-  const parsedWords = parseWords(tokens, lexicon).slice(0, MAX_WORD_COUNT);
+  const parsedWords = addImpliedQualifier(
+    parseWords(tokens, lexicon).slice(0, MAX_WORD_COUNT),
+    languageIndex,
+  );
   const heads = findHeads(parsedWords, language, lexicon);
-  const words = parsedWords.map((word) => ({
-    ...word,
-    isHead: heads.has(word),
-    isKnown:
-      word.role !== 'noun' || ownTokens.includes(word.text) || otherTokens.includes(word.text),
-    isContainer: lexicon.containers.has(word.text),
-    isPart: lexicon.parts.has(word.text),
-  }));
+  const words = parsedWords.map((word, wordIndex) => {
+    const isNoun = word.role === 'noun';
+    return {
+      ...word,
+      bit: 1 << wordIndex,
+      isHead: heads.has(word),
+      isKnown: !isNoun || isKnownWord(word.text, languageIndex),
+      nounClass: word.isNegated ? undefined : lexicon.nounClasses.get(word.text),
+      isDangerous: isNoun && isDangerousWord(word.text, languageIndex),
+      ownStreamId: isNoun ? findOwnStream(word.text, languageIndex) : undefined,
+    };
+  });
   return { text: normalizeText(rawText), language, tokens, words };
 }

@@ -1,5 +1,5 @@
 import { normalizeText } from '@dove-va/contract/src/normalize-text';
-import type { Lexicon, Qualifier } from './lexicon';
+import { isPreposition, type FunctionClass, type Lexicon, type Qualifier } from './lexicon';
 
 const PUNCTUATION = /([()[\],;/&+]|\s[-–]\s|:)/;
 const LIST_SEPARATORS = new Set([',', ';', '/', '&', '+']);
@@ -15,6 +15,8 @@ export interface ParsedWord {
   /** After negation: "vuoto" in "non vuoto" has the qualifier `full`. */
   qualifier: Qualifier | undefined;
   isNegated: boolean;
+  /** True after "con": the thing still holds what the word names. */
+  isContents: boolean;
   /** `subject`: before any preposition. `aside`: in brackets, or listed after a complement. */
   position: 'subject' | 'complement' | 'aside';
   /** The index of the list entry that holds the word: 1 for "riviste" in "giornali e riviste". */
@@ -65,7 +67,7 @@ export function parseWords(tokens: string[], lexicon: Lexicon): ParsedWord[] {
   const words: ParsedWord[] = [];
   let position: ParsedWord['position'] = 'subject';
   let entryIndex = 0;
-  let isNegated = false;
+  let precedingClass: FunctionClass | undefined;
   let hasSubject = false;
 
   for (let start = 0; start < tokens.length;) {
@@ -81,18 +83,23 @@ export function parseWords(tokens: string[], lexicon: Lexicon): ParsedWord[] {
     } else if (functionClass === 'conjunction' || LIST_SEPARATORS.has(phrase)) {
       if (position !== 'subject') position = 'aside';
       else if (hasSubject) entryIndex++;
-    } else if (functionClass === 'preposition') {
-      if (position === 'subject' && hasSubject) position = 'complement';
-    } else if (functionClass === 'negation') {
-      isNegated = true;
-    } else if (functionClass !== 'stop') {
+    } else if (functionClass) {
+      if (isPreposition(functionClass) && position === 'subject' && hasSubject)
+        position = 'complement';
+      if (functionClass !== 'stop' && functionClass !== 'preposition')
+        precedingClass = functionClass;
+    } else if (precedingClass === 'destination' && hasSubject) {
+      precedingClass = undefined;
+    } else {
+      const isNegated = precedingClass === 'negation';
+      const isContents = precedingClass === 'contents';
       const { role, qualifier } = classifyPhrase(phrase, isNegated, lexicon);
       for (const text of phraseTokens) {
         if (lexicon.functionWords.has(text)) continue;
-        words.push({ text, role, qualifier, isNegated, position, entryIndex });
+        words.push({ text, role, qualifier, isNegated, isContents, position, entryIndex });
       }
       hasSubject ||= canNameThing({ role, qualifier });
-      isNegated = false;
+      precedingClass = undefined;
     }
   }
   return words;

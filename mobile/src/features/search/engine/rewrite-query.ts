@@ -1,4 +1,4 @@
-import { listBaseNouns, listNounForms } from './inflections';
+import { listBaseNouns, listGenderForms, listNounForms } from './inflections';
 import { findLines, LINE_BREAK } from './line-list';
 import { isKnownWord, type Query, type QueryWord } from './parse-query';
 import { orderIndexes, type LanguageIndex, type SearchIndex } from './search-index';
@@ -9,6 +9,12 @@ const MAX_REPLACEMENT_COUNT = 2;
 const MAX_UNKNOWN_WORD_COUNT = 2;
 /** A shorter half-typed word has too many completions, so it is left out instead. */
 const MIN_COMPLETED_LENGTH = 3;
+
+const GENERIC_NOUN = { it: 'oggetto', en: 'object' };
+
+function replaceToken({ tokens }: Query, oldToken: string, newToken: string): string {
+  return tokens.map((token) => (token === oldToken ? newToken : token)).join(' ');
+}
 
 /** Returns the corrections that occur in the most terms. */
 function selectCommonest(corrections: Correction[], { postings }: LanguageIndex): Correction[] {
@@ -25,10 +31,14 @@ function listCompletions(word: string, { wordList }: LanguageIndex): Correction[
 
 /** Returns what the unknown `word` may stand for, from the likeliest source that has anything. */
 function listReplacements(
-  word: string,
+  { text: word, isHead }: QueryWord,
   mayBeHalfTyped: boolean,
   index: LanguageIndex,
 ): Correction[] {
+  const genderForms =
+    index.language === 'it' ? listGenderForms(word).filter((form) => index.postings.has(form)) : [];
+  // Another gender of an adjective is the same word; of a head noun, it is a different thing.
+  if (genderForms.length > 0) return genderForms.map((text) => ({ text, isUncertain: isHead }));
   const completions = mayBeHalfTyped ? listCompletions(word, index) : [];
   if (completions.length > 0) return completions;
   const corrections = findCorrections(index.wordList, word);
@@ -43,17 +53,14 @@ function listReplacements(
     .map(({ text }) => ({ text, isUncertain: true }));
 }
 
-function replaceUnknownWord(
-  word: QueryWord,
-  { tokens, words, language }: Query,
-  index: SearchIndex,
-): Correction[] {
+function replaceUnknownWord(word: QueryWord, query: Query, index: SearchIndex): Correction[] {
+  const { tokens, words, language } = query;
   const mayBeHalfTyped = words.length > 1 && word.text === tokens[tokens.length - 1];
   for (const languageIndex of orderIndexes(index, language)) {
-    const replacements = listReplacements(word.text, mayBeHalfTyped, languageIndex);
+    const replacements = listReplacements(word, mayBeHalfTyped, languageIndex);
     if (replacements.length === 0) continue;
     return selectCommonest(replacements, languageIndex).map(({ text, isUncertain }) => ({
-      text: tokens.map((token) => (token === word.text ? text : token)).join(' '),
+      text: replaceToken(query, word.text, text),
       isUncertain: isUncertain || languageIndex.language !== language,
     }));
   }
@@ -82,4 +89,17 @@ export function joinCompounds({ tokens, language }: Query, index: SearchIndex): 
     ];
     return { text: joinedTokens.join(' '), isUncertain: false };
   });
+}
+
+/**
+ * Returns the query with "oggetto" for a head that is only a shape ("barra di ferro") or is
+ * unknown, so that the rest of the query decides.
+ */
+export function generalizeHead(query: Query): Correction[] {
+  const { words, language } = query;
+  const head = words.find((word) => word.isHead && word.role === 'noun');
+  if (!head || words.length === 1) return [];
+  const isShape = head.nounClass === 'shape';
+  if (!isShape && (head.isKnown || !words.some((word) => word.qualifier))) return [];
+  return [{ text: replaceToken(query, head.text, GENERIC_NOUN[language]), isUncertain: !isShape }];
 }

@@ -3,7 +3,7 @@ import type { CatalogueCase, CatalogueItem } from '@dove-va/content/src/items/it
 import type { StreamId } from '@dove-va/content/src/streams/stream-id';
 import type { Language } from '@dove-va/contract/src/language';
 import { normalizeText } from '@dove-va/contract/src/normalize-text';
-import { buildLexicon, listVocabularyWords, type Lexicon } from './lexicon';
+import { buildLexicon, isPreposition, listVocabularyWords, type Lexicon } from './lexicon';
 import { joinLines, type LineList } from './line-list';
 import type { CaseCondition } from './select-case';
 
@@ -14,6 +14,8 @@ const FREQUENCIES_DESCENDING = [3, 2, 1];
 
 /** A name, synonym or keyword. */
 export interface Term {
+  /** Normalized. */
+  text: string;
   item: CatalogueItem;
   /** The case that the term selects; null for a term of the whole item. */
   caseIndex: number | null;
@@ -42,20 +44,15 @@ export interface LanguageIndex {
 
 export type SearchIndex = Record<Language, LanguageIndex>;
 
-/** Adds `term` to the postings of each word of `text`, and sets its `head` and `wordCount`. */
-function indexWords(
-  term: Term,
-  text: string,
-  lexicon: Lexicon,
-  postings: Map<string, Term[]>,
-): void {
+/** Adds `term` to the postings of each of its words, and sets its `head` and `wordCount`. */
+function indexWords(term: Term, lexicon: Lexicon, postings: Map<string, Term[]>): void {
   let isHeadFinal = false;
   let isNegated = false;
-  for (const word of text.split(' ')) {
+  for (const word of term.text.split(' ')) {
     const functionClass = lexicon.functionWords.get(word);
     if (functionClass) {
       if (functionClass === 'negation') isNegated = true;
-      if (functionClass === 'preposition' && term.head) isHeadFinal = true;
+      if (isPreposition(functionClass) && term.head) isHeadFinal = true;
       continue;
     }
     const key = isNegated ? NEGATION_PREFIX + word : word;
@@ -80,10 +77,10 @@ function buildLanguageIndex({ items, vocabulary }: Catalogue, language: Language
   function addTerm(rawText: string, item: CatalogueItem, caseIndex: number | null): void {
     const { streamId } = item.cases[caseIndex ?? 0] ?? item.cases[0];
     const isName = rawText === item.name[language];
-    const term = { item, caseIndex, streamId, language, isName, head: '', wordCount: 0 };
     const text = normalizeText(rawText);
+    const term = { text, item, caseIndex, streamId, language, isName, head: '', wordCount: 0 };
     termsByText.set(text, term);
-    indexWords(term, text, lexicon, postings);
+    indexWords(term, lexicon, postings);
   }
 
   for (const frequency of FREQUENCIES_DESCENDING) {

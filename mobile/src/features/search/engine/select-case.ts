@@ -1,9 +1,10 @@
-import type { CatalogueCase } from '@dove-va/content/src/items/item-schema';
+import type { CatalogueCase, CatalogueItem } from '@dove-va/content/src/items/item-schema';
+import { hasTermWord, type Candidate } from './candidate';
 import { listNounForms } from './inflections';
 import type { Qualifier } from './lexicon';
 import type { QueryWord } from './parse-query';
 import { parseWords, tokenizeText } from './parse-words';
-import type { LanguageIndex, Term } from './search-index';
+import type { LanguageIndex } from './search-index';
 
 /** Batteries and leftover contents outrank the material: "giocattolo di plastica a pile". */
 const GROUP_WEIGHTS: Record<Qualifier['group'], number> = {
@@ -22,6 +23,8 @@ const TERM_CASE_WEIGHT = 2;
 export interface CaseCondition {
   qualifiers: Qualifier[];
   nouns: string[];
+  /** False if the qualifiers are read from `when`, which usually asks for more than they say. */
+  isDeclared: boolean;
 }
 
 export interface CaseSelection {
@@ -38,6 +41,7 @@ function getCondition(
   if (cachedCondition) return cachedCondition;
   const words = parseWords(tokenizeText(itemCase.when?.[language] ?? ''), lexicon);
   const condition = {
+    isDeclared: itemCase.qualifiers !== undefined,
     qualifiers:
       itemCase.qualifiers?.flatMap((id) => lexicon.qualifiersById.get(id) ?? []) ??
       words.flatMap((word) => word.qualifier ?? []),
@@ -50,9 +54,10 @@ function getCondition(
 }
 
 /** Returns a positive weight if `word` speaks for the case, a negative one if against it. */
-function weighWord({ qualifier, text, isContainer }: QueryWord, condition: CaseCondition): number {
-  if (!qualifier) return !isContainer && condition.nouns.includes(text) ? CONDITION_NOUN_WEIGHT : 0;
-  const weight = GROUP_WEIGHTS[qualifier.group];
+function weighWord({ qualifier, text, nounClass }: QueryWord, condition: CaseCondition): number {
+  if (!qualifier)
+    return nounClass !== 'container' && condition.nouns.includes(text) ? CONDITION_NOUN_WEIGHT : 0;
+  const weight = GROUP_WEIGHTS[qualifier.group] - (condition.isDeclared ? 0 : 1);
   const rivals = condition.qualifiers.filter(({ group }) => group === qualifier.group);
   if (rivals.some(({ id }) => id === qualifier.id)) return weight;
   if (rivals.some(({ id }) => id === qualifier.broader)) return weight - 1;
@@ -60,21 +65,30 @@ function weighWord({ qualifier, text, isContainer }: QueryWord, condition: CaseC
   return rivals.length > 0 && qualifier.group !== 'material' ? -weight : 0;
 }
 
-/** Selects the case that `extraWords`, the query words that `term` lacks, describe best. */
+/** Selects the case that `words` describe best. If they add nothing to the term, it decides. */
 export function selectCase(
-  term: Term,
-  extraWords: QueryWord[],
+  candidate: Candidate,
+  words: QueryWord[],
   index: LanguageIndex,
 ): CaseSelection {
+  const { term } = candidate;
+  const extraWords = words.filter(
+    (word) => word.role !== 'neutral' && !hasTermWord(candidate, word),
+  );
   let selection: CaseSelection = { caseIndex: term.caseIndex, caseWords: [] };
   if (term.item.cases.length === 1 || extraWords.length === 0) return selection;
 
+  const conditions = term.item.cases.map((itemCase) => getCondition(itemCase, index));
+  const isDecisive = (word: QueryWord) =>
+    conditions.some((condition) => weighWord(word, condition) !== 0);
+  if (!extraWords.some(isDecisive)) return selection;
+
+  const evidence = words.filter((word) => word.qualifier || extraWords.includes(word));
   let bestWeight = 0;
-  term.item.cases.forEach((itemCase, caseIndex) => {
-    const condition = getCondition(itemCase, index);
+  conditions.forEach((condition, caseIndex) => {
     const caseWords: QueryWord[] = [];
     let caseWeight = caseIndex === term.caseIndex ? TERM_CASE_WEIGHT : 0;
-    for (const word of extraWords) {
+    for (const word of evidence) {
       const weight = weighWord(word, condition);
       caseWeight += weight;
       if (weight > 0) caseWords.push(word);
@@ -85,4 +99,10 @@ export function selectCase(
     }
   });
   return selection;
+}
+
+/** Returns the index of the first case of `item` for its empty container, or null. */
+export function findEmptyCase({ cases }: CatalogueItem): number | null {
+  const caseIndex = cases.findIndex(({ qualifiers }) => qualifiers?.includes('empty'));
+  return caseIndex === -1 ? null : caseIndex;
 }

@@ -2,14 +2,15 @@ import { findLines, LINE_BREAK, type LineList } from './line-list';
 
 const MIN_CORRECTED_LENGTH = 4;
 
-type Edit = 'transposition' | 'doubling' | 'insertion' | 'substitution';
+type Edit = 'transposition' | 'doubling' | 'omission' | 'insertion' | 'substitution';
 
 /** Below these lengths, an edit of each kind turns too many real words into other real words. */
 const MIN_CONFIDENT_LENGTH: Record<Edit, number> = {
   transposition: 4,
   doubling: 4,
-  insertion: 5,
-  substitution: 6,
+  omission: 6,
+  insertion: 8,
+  substitution: 8,
 };
 
 export interface Correction {
@@ -18,20 +19,23 @@ export interface Correction {
   isUncertain: boolean;
 }
 
-/** Returns the single edit between `first` and `second`, or null if their distance is not 1. */
-function classifyEdit(first: string, second: string): Edit | null {
-  if (first.length > second.length) return classifyEdit(second, first);
-  if (second.length - first.length > 1 || first === second) return null;
-  let index = 0;
-  while (first[index] === second[index]) index++;
-
-  if (first.length < second.length) {
-    if (first.slice(index) !== second.slice(index + 1)) return null;
-    return second[index] === second[index - 1] ? 'doubling' : 'insertion';
+/** Returns the single edit that turned `intended` into `typed`, or null if there is none. */
+function classifyEdit(typed: string, intended: string): Edit | null {
+  if (typed.length > intended.length) {
+    const inverseEdit = classifyEdit(intended, typed);
+    return inverseEdit === 'omission' ? 'insertion' : inverseEdit;
   }
-  if (first.slice(index + 2) !== second.slice(index + 2)) return null;
-  if (first[index + 1] === second[index + 1]) return 'substitution';
-  const isSwapped = first[index] === second[index + 1] && first[index + 1] === second[index];
+  if (intended.length - typed.length > 1 || typed === intended) return null;
+  let index = 0;
+  while (typed[index] === intended[index]) index++;
+
+  if (typed.length < intended.length) {
+    if (typed.slice(index) !== intended.slice(index + 1)) return null;
+    return intended[index] === intended[index - 1] ? 'doubling' : 'omission';
+  }
+  if (typed.slice(index + 2) !== intended.slice(index + 2)) return null;
+  if (typed[index + 1] === intended[index + 1]) return 'substitution';
+  const isSwapped = typed[index] === intended[index + 1] && typed[index + 1] === intended[index];
   return isSwapped ? 'transposition' : null;
 }
 
@@ -47,7 +51,7 @@ export function findCorrections(list: LineList, text: string): Correction[] {
   for (const candidate of candidates) {
     const edit = classifyEdit(text, candidate);
     if (!edit) continue;
-    const isUncertain = text.length < MIN_CONFIDENT_LENGTH[edit];
+    const isUncertain = text.length < MIN_CONFIDENT_LENGTH[edit] || text[0] !== candidate[0];
     corrections.set(candidate, { text: candidate, isUncertain });
   }
   return Array.from(corrections.values());

@@ -1,0 +1,66 @@
+import type { QueryWord } from './parse-query';
+import { Points } from './points';
+import type { Term } from './search-index';
+
+/** A term that shares words with the query. A mask is a union of the `bit` of query words. */
+export interface Candidate {
+  term: Term;
+  /** The query words that the term has. */
+  termMask: number;
+  /** The query words that any term of the item has. */
+  itemMask: number;
+  /** The query word that is the term's head, if any. */
+  headWord: QueryWord | undefined;
+  matchedWordCount: number;
+  hasSynonym: boolean;
+  /** The points for the words that the term has and lacks. */
+  score: number;
+}
+
+export function createCandidate(term: Term): Candidate {
+  const score = term.wordCount * Points.missingTermWord;
+  return {
+    term,
+    termMask: 0,
+    itemMask: 0,
+    headWord: undefined,
+    matchedWordCount: 0,
+    hasSynonym: false,
+    score,
+  };
+}
+
+function getMatchPoints({ role }: QueryWord, isSynonym: boolean): number {
+  if (role === 'neutral' || (role === 'qualifier' && isSynonym)) return Points.weakWord;
+  return isSynonym ? Points.synonym : Points.termWord;
+}
+
+/** Records that the term's word `form` matches `word`, unless `word` has a match already. */
+export function recordWord(
+  candidate: Candidate,
+  word: QueryWord,
+  form: string,
+  isSynonym: boolean,
+): void {
+  if (hasTermWord(candidate, word)) return;
+  candidate.termMask |= word.bit;
+  candidate.matchedWordCount++;
+  candidate.hasSynonym ||= isSynonym;
+  candidate.score += getMatchPoints(word, isSynonym) - Points.missingTermWord;
+  if (form !== candidate.term.head) return;
+  candidate.headWord = word;
+  if (word.isHead && word.role !== 'neutral') candidate.score += Points.head;
+}
+
+export function hasTermWord({ termMask }: Candidate, { bit }: QueryWord): boolean {
+  return (termMask & bit) !== 0;
+}
+
+export function hasItemWord({ itemMask }: Candidate, { bit }: QueryWord): boolean {
+  return (itemMask & bit) !== 0;
+}
+
+/** Returns true if the query has every word of the term. */
+export function isTermComplete({ term, matchedWordCount }: Candidate): boolean {
+  return matchedWordCount === term.wordCount;
+}
