@@ -1,11 +1,12 @@
 import { loadArticles } from './articles/load-articles';
-import { CONTENT_FORMAT, contentBundleSchema, releaseSchema } from './bundle-schema';
+import { CONTENT_FORMAT, contentBundleSchema } from './bundle-schema';
 import { loadCalendar } from './calendar/load-calendar';
 import { loadCentres } from './centres/load-centres';
 import { ContentReader, toTable, type ContentFault } from './content-reader';
 import { localizedTextSchema } from './fields';
 import { loadItems } from './items/load-items';
 import { loadPlaces } from './places/load-places';
+import { RELEASE_FILE, releaseFileSchema } from './release';
 import { loadVocabulary } from './search/load-vocabulary';
 import { loadSources } from './sources/load-sources';
 import { loadStreams } from './streams/load-streams';
@@ -19,7 +20,7 @@ export class InvalidContentError extends Error {
 /** Builds the files in `contentDirectory`. Throws InvalidContentError with every fault found. */
 export function buildContent(contentDirectory: string) {
   const reader = new ContentReader(contentDirectory);
-  const release = reader.readFile('release.yaml', releaseSchema);
+  const release = reader.readFile(RELEASE_FILE, releaseFileSchema);
   const { sources, principles } = loadSources(reader);
   const phrases = toTable(reader.readTables('phrases', localizedTextSchema));
   const vocabulary = loadVocabulary(reader);
@@ -36,7 +37,11 @@ export function buildContent(contentDirectory: string) {
   const places = loadPlaces(reader);
   if (reader.faults.length > 0) throw new InvalidContentError(reader.faults);
 
-  const meta = { ...release, itemCount: items.summaries.length };
+  const meta = {
+    version: release?.version,
+    publishedAt: release?.publishedAt,
+    itemCount: items.summaries.length,
+  };
   const bundle = contentBundleSchema.parse({
     format: CONTENT_FORMAT,
     catalogue: { meta, streams: streams.summaries, phrases, vocabulary, items: items.summaries },

@@ -3,7 +3,7 @@ import { articleSchema } from './articles/article-schema';
 import { calendarContentSchema } from './calendar/calendar-schema';
 import { centreSchema } from './centres/centre-schema';
 import { idSchema, localizedTextSchema } from './fields';
-import { catalogueItemSchema, itemDetailSchema } from './items/item-schema';
+import { catalogueItemSchema, itemDetailSchema, MIN_ITEM_COUNT } from './items/item-schema';
 import { vocabularySchema } from './search/vocabulary-schema';
 import { principleSchema, sourceSchema } from './sources/source-schema';
 import { streamDetailSchema, streamIdSchema, streamSchema } from './streams/stream-schema';
@@ -23,7 +23,7 @@ const catalogueSchema = z.strictObject({
   streams: z.record(streamIdSchema, streamSchema),
   phrases: z.record(idSchema, localizedTextSchema),
   vocabulary: vocabularySchema,
-  items: z.array(catalogueItemSchema),
+  items: z.array(catalogueItemSchema).min(MIN_ITEM_COUNT),
 });
 
 /** Everything else. The web app loads it on demand. */
@@ -37,11 +37,27 @@ const guideSchema = z.strictObject({
   calendar: calendarContentSchema,
 });
 
-export const contentBundleSchema = z.strictObject({
-  format: z.literal(CONTENT_FORMAT),
-  catalogue: catalogueSchema,
-  guide: guideSchema,
-});
+/** Returns whether every item has details for each of its cases, and every phrase id resolves. */
+function hasCompleteItems({ catalogue, guide }: { catalogue: Catalogue; guide: Guide }): boolean {
+  return catalogue.items.every((item) => {
+    const detail = guide.items[item.id];
+    if (detail?.cases.length !== item.cases.length) return false;
+    const phrases = [
+      ...item.cases.map(({ instruction }) => instruction),
+      ...detail.cases.flatMap(({ steps }) => steps),
+      ...detail.warnings,
+    ];
+    return phrases.every((phrase) => typeof phrase !== 'string' || phrase in catalogue.phrases);
+  });
+}
+
+export const contentBundleSchema = z
+  .strictObject({
+    format: z.literal(CONTENT_FORMAT),
+    catalogue: catalogueSchema,
+    guide: guideSchema,
+  })
+  .refine(hasCompleteItems, 'an item lacks its details or one of its phrases');
 
 export type Catalogue = z.infer<typeof catalogueSchema>;
 export type Guide = z.infer<typeof guideSchema>;

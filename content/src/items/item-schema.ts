@@ -3,6 +3,8 @@ import { idSchema, localizedListSchema, localizedTextSchema } from '../fields';
 import { basisSchema } from '../sources/source-schema';
 import { streamIdSchema } from '../streams/stream-schema';
 
+export const MIN_ITEM_COUNT = 300;
+
 /** The id of an entry in `phrases/`, or inline text. */
 export const phraseSchema = z.union(
   [idSchema, localizedTextSchema],

@@ -4,13 +4,12 @@ import { checkDuplicateTerms } from './check-duplicate-terms';
 import { checkBasis, checkItem, type ItemReferences } from './check-item';
 import {
   itemFileSchema,
+  MIN_ITEM_COUNT,
   partSchema,
   type ItemDetail,
   type ItemFile,
   type Part,
 } from './item-schema';
-
-export const MIN_ITEM_COUNT = 300;
 
 function toCatalogueItem({ id, value }: ContentEntry<ItemFile>) {
   const { name, synonyms, keywords, frequency } = value;
