@@ -1,4 +1,5 @@
 import { useEffect } from 'react';
+import { Platform } from 'react-native';
 import { useStore } from 'zustand';
 import { commonMessages } from '../i18n/common-messages';
 import { useMessages } from '../i18n/language-context';
@@ -22,11 +23,15 @@ export function createDeferredScreen(name: DeferredComponentName) {
     const messages = useMessages(commonMessages);
     useEffect(() => void loadDeferredFeatures(), [loadDeferredFeatures]);
 
+    // A newer web release may have replaced the script that this page refers to.
+    const retry =
+      Platform.OS === 'web' ? async () => window.location.reload() : loadDeferredFeatures;
+
     if (status === 'ready') return <Deferred name={name} />;
     return (
       <Screen title={messages.loading}>
         {status === 'failed' ? (
-          <FailureState retry={loadDeferredFeatures} />
+          <FailureState retry={retry} />
         ) : (
           <Spinner label={messages.loading} />
         )}

@@ -5,7 +5,7 @@ import {
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
-import { getSpaceKeyProps } from './space-key';
+import { getActivationKeyProps } from './activation-key';
 import { MIN_TOUCH_SIZE, PRESSED_OPACITY } from './theme';
 
 interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'> {
@@ -19,7 +19,7 @@ export function Touchable({ style, ...props }: TouchableProps) {
   return (
     <Pressable
       {...props}
-      {...getSpaceKeyProps(props)}
+      {...getActivationKeyProps(props)}
       style={({ pressed }) => [styles.target, style, (pressed || props.disabled) && styles.dimmed]}
     />
   );
