@@ -3,7 +3,7 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import { View } from 'react-native';
 import { commonMessages } from '../../i18n/common-messages';
 import { useMessages } from '../../i18n/language-context';
-import { Screen } from '../../navigation/screen';
+import { Screen, ScrollColumn } from '../../navigation/screen';
 import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
 import { ChoiceGroup } from '../../ui/chip';
@@ -46,43 +46,46 @@ export function CalendarScreen() {
   const { calendarTab } = useMessages(commonMessages);
   const messages = useMessages(calendarMessages);
   const calendarView = useCalendarView();
-  const { district, favouriteDistrictId, view } = calendarView;
+  const { district, favouriteDistrictId, ownEntries, view } = calendarView;
 
   return (
-    <Screen isTabRoot title={calendarTab}>
-      <NextOutPanel variant="title" />
-      {district ? (
-        <>
-          <View style={viewStyles.group}>
-            <DistrictHeader
-              district={district}
-              favouriteDistrictId={favouriteDistrictId}
-              onSetFavourite={() => calendarView.setFavourite(district.id)}
-              onShowFavourite={calendarView.showFavourite}
-            />
-            <ChoiceGroup
-              label={messages.serviceLabel}
-              options={calendarView.views.map((value) => ({
-                value,
-                label: messages.services[value],
-              }))}
-              value={view}
-              onChange={calendarView.selectView}
-            />
-            {view === 'own' && <OwnCalendarView />}
-            {view === 'street-bins' && <StreetBinsView districtId={district.id} />}
-            {view === 'door-to-door' && (
-              <DoorToDoorView
-                districtId={district.id}
-                isFavourite={district.id === favouriteDistrictId}
+    <Screen isTabRoot isScrollable={false} title={calendarTab}>
+      {/* A saved calendar changes the key, which scrolls back to "Next out". */}
+      <ScrollColumn key={JSON.stringify(ownEntries)}>
+        <NextOutPanel variant="title" />
+        {district ? (
+          <>
+            <View style={viewStyles.group}>
+              <DistrictHeader
+                district={district}
+                favouriteDistrictId={favouriteDistrictId}
+                onSetFavourite={() => calendarView.setFavourite(district.id)}
+                onShowFavourite={calendarView.showFavourite}
               />
-            )}
-          </View>
-          <DistrictCentres districtId={district.id} />
-        </>
-      ) : (
-        <NoDistrictView hasOwnCalendar={calendarView.hasOwnCalendar} />
-      )}
+              <ChoiceGroup
+                label={messages.serviceLabel}
+                options={calendarView.views.map((value) => ({
+                  value,
+                  label: messages.services[value],
+                }))}
+                value={view}
+                onChange={calendarView.selectView}
+              />
+              {view === 'own' && <OwnCalendarView />}
+              {view === 'street-bins' && <StreetBinsView districtId={district.id} />}
+              {view === 'door-to-door' && (
+                <DoorToDoorView
+                  districtId={district.id}
+                  isFavourite={district.id === favouriteDistrictId}
+                />
+              )}
+            </View>
+            <DistrictCentres districtId={district.id} />
+          </>
+        ) : (
+          <NoDistrictView hasOwnCalendar={ownEntries.length > 0} />
+        )}
+      </ScrollColumn>
     </Screen>
   );
 }

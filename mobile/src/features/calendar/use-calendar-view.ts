@@ -48,7 +48,7 @@ export function useCalendarView() {
   return {
     district,
     favouriteDistrictId,
-    hasOwnCalendar,
+    ownEntries,
     views,
     view: requestedView ?? storedView ?? defaultView,
     selectView,

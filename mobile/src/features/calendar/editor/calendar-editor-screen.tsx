@@ -1,25 +1,27 @@
 import type { ScheduleEntry } from '@dove-va/content/src/calendar/calendar-schema';
-import { isKerbsideStream } from '@dove-va/content/src/streams/stream-id';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useEffect, useState } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useGuide } from '../../../content/use-content';
 import { useMessages } from '../../../i18n/language-context';
-import { Screen } from '../../../navigation/screen';
+import { Screen, screenStyles, ScrollColumn } from '../../../navigation/screen';
 import { useStoredState } from '../../../storage/use-stored-state';
 import { Banner } from '../../../ui/banner';
 import { Button } from '../../../ui/button';
+import { Divider } from '../../../ui/card';
 import { ConfirmDialog } from '../../../ui/confirm-dialog';
 import { Text } from '../../../ui/text';
+import { spacing } from '../../../ui/theme';
 import { calendarMessages } from '../calendar-messages';
 import { calendarStore } from '../calendar-store';
 import { LookupButton } from '../views/lookup-button';
 import { ScheduleProvenance } from '../views/schedule-provenance';
 import { viewStyles } from '../views/view-styles';
 import { DiscardGuard } from './discard-guard';
-import { areEntriesEqual, createDraft, parseDraft } from './draft';
+import { areEntriesEqual, parseDraft } from './draft';
 import { DraftFields } from './draft-fields';
 import { editorMessages } from './editor-messages';
+import { useDraft } from './use-draft';
 
 /** A write that would destroy the saved calendar, and so waits for confirmation. */
 interface PendingWrite {
@@ -29,22 +31,18 @@ interface PendingWrite {
 
 export function CalendarEditorScreen() {
   const { from, district } = useLocalSearchParams<{ from?: string; district?: string }>();
-  const { citywide, schedules } = useGuide().calendar;
+  const { schedules } = useGuide().calendar;
   const messages = useMessages(editorMessages);
   const { services } = useMessages(calendarMessages);
   const [{ ownEntries, originScheduleId, hasReminders }, setCalendar] =
     useStoredState(calendarStore);
   const template = schedules.find(({ id, service }) => id === from && service === 'door-to-door');
 
-  const [initialDraft] = useState(() => {
-    const streamIds = citywide.rows.map(({ streamId }) => streamId).filter(isKerbsideStream);
-    return createDraft(streamIds, template?.entries ?? ownEntries);
-  });
-  const [draft, setDraft] = useState(initialDraft);
+  const { draft, hasChanges, wasRestored, setDraft, discardDraft, clearDrafts } =
+    useDraft(template);
   const [status, setStatus] = useState<'editing' | 'rejected' | 'saved'>('editing');
   const [pendingWrite, setPendingWrite] = useState<PendingWrite | null>(null);
   const result = parseDraft(draft);
-  const hasChanges = status !== 'saved' && JSON.stringify(draft) !== JSON.stringify(initialDraft);
 
   // Leaves in an effect, after DiscardGuard has rendered without `hasChanges`.
   useEffect(() => {
@@ -63,6 +61,7 @@ export function CalendarEditorScreen() {
       chosenService: null,
       hasReminders: hasReminders && entries.length > 0,
     });
+    clearDrafts();
     setPendingWrite(null);
     setStatus('saved');
   }
@@ -74,21 +73,15 @@ export function CalendarEditorScreen() {
   }
 
   return (
-    <Screen title={services.own}>
-      <View style={viewStyles.group}>
-        <Text>{template ? messages.checkCopy : messages.instructions}</Text>
-        {template && <ScheduleProvenance schedule={template} />}
-        <LookupButton />
-      </View>
-      <DraftFields draft={draft} showsFaults={status === 'rejected'} onChange={setDraft} />
-      <View style={viewStyles.group}>
-        {status === 'rejected' && 'fault' in result && (
-          <Banner
-            tone="warning"
-            message={result.fault === 'no-days' ? messages.faults['no-days'] : messages.checkTimes}
-          />
-        )}
-        <Button label={messages.save} onPress={saveDraft} />
+    <Screen title={services.own} isScrollable={false}>
+      <ScrollColumn>
+        <View style={viewStyles.group}>
+          <Text>{template ? messages.checkCopy : messages.instructions}</Text>
+          {template && <ScheduleProvenance schedule={template} />}
+          <LookupButton />
+          {wasRestored && <Banner message={messages.restored} />}
+        </View>
+        <DraftFields draft={draft} showsFaults={status === 'rejected'} onChange={setDraft} />
         {ownEntries.length > 0 && !template && (
           <Button
             variant="secondary"
@@ -96,8 +89,18 @@ export function CalendarEditorScreen() {
             onPress={() => setPendingWrite({ dialog: 'delete', entries: [] })}
           />
         )}
+      </ScrollColumn>
+      <Divider />
+      <View style={[screenStyles.column, styles.footer]}>
+        {status === 'rejected' && 'fault' in result && (
+          <Banner
+            tone="warning"
+            message={result.fault === 'no-days' ? messages.faults['no-days'] : messages.checkTimes}
+          />
+        )}
+        <Button label={messages.save} onPress={saveDraft} />
       </View>
-      <DiscardGuard hasChanges={hasChanges} />
+      <DiscardGuard hasChanges={hasChanges} onDiscard={discardDraft} />
       {pendingWrite && (
         <ConfirmDialog
           {...messages.dialogs[pendingWrite.dialog]}
@@ -108,3 +111,5 @@ export function CalendarEditorScreen() {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ footer: { gap: spacing.sm, paddingVertical: spacing.sm } });

@@ -1,4 +1,5 @@
 import {
+  clockTimeSchema,
   scheduleEntrySchema,
   type ScheduleEntry,
 } from '@dove-va/content/src/calendar/calendar-schema';
@@ -7,29 +8,33 @@ import {
   WEEKDAYS,
   type TimeRange,
 } from '@dove-va/content/src/calendar/schedule-time';
-import type { KerbsideStreamId } from '@dove-va/content/src/streams/stream-id';
+import { KERBSIDE_STREAM_IDS, type KerbsideStreamId } from '@dove-va/content/src/streams/stream-id';
+import * as z from 'zod';
 
-export interface DraftTime {
-  kind: 'deadline' | 'window';
+const draftTimeSchema = z.object({
+  kind: z.enum(['deadline', 'window']),
   /** Kept while `kind` is "deadline", so that switching back restores it. */
-  from: string | null;
-  until: string | null;
-  isEveningBefore: boolean;
-}
+  from: clockTimeSchema.nullable(),
+  until: clockTimeSchema.nullable(),
+  isEveningBefore: z.boolean(),
+});
 
-export interface DraftRow {
-  streamId: KerbsideStreamId;
-  weekdays: number[];
+const draftRowSchema = z.object({
+  streamId: z.enum(KERBSIDE_STREAM_IDS),
+  weekdays: z.array(z.literal(WEEKDAYS)),
   /** Null inherits the draft's `sharedTime`. */
-  time: DraftTime | null;
-}
+  time: draftTimeSchema.nullable(),
+});
 
-export interface Draft {
-  rows: DraftRow[];
-  sharedTime: DraftTime;
-  hasSharedTime: boolean;
-}
+export const draftSchema = z.object({
+  rows: z.array(draftRowSchema).min(KERBSIDE_STREAM_IDS.length),
+  sharedTime: draftTimeSchema,
+  hasSharedTime: z.boolean(),
+});
 
+export type DraftTime = z.infer<typeof draftTimeSchema>;
+export type DraftRow = z.infer<typeof draftRowSchema>;
+export type Draft = z.infer<typeof draftSchema>;
 export type TimeFault = 'missing-time' | 'empty-window';
 
 const EMPTY_TIME: DraftTime = { kind: 'deadline', from: null, until: null, isEveningBefore: false };
@@ -97,7 +102,7 @@ export function parseDraft(draft: Draft): DraftResult {
     entries.push(
       scheduleEntrySchema.parse({
         streamId: row.streamId,
-        weekdays: row.weekdays,
+        weekdays: [...new Set(row.weekdays)],
         ...toTimeRange(time),
         isEveningBefore: time.isEveningBefore && canBeEveningBefore(time),
       }),

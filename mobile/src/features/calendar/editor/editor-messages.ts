@@ -3,7 +3,8 @@ import { defineMessages } from '../../../i18n/define-messages';
 export const editorMessages = defineMessages({
   en: {
     instructions: 'Tap the collection days on your AMA leaflet.',
-    checkCopy: 'Check these days against your AMA leaflet, then save.',
+    checkCopy: 'Check these days against your AMA leaflet.',
+    restored: 'These are the changes that you had not saved yet.',
     streetBellHint: 'Leave empty if it goes to the street bell.',
     timeTitle: 'When to put it out',
     sharedTime: 'Same time for everything',
@@ -16,10 +17,10 @@ export const editorMessages = defineMessages({
     eveningBefore: 'The evening before the collection day',
     faults: {
       'no-days': 'Tap at least one day.',
-      'missing-time': 'Enter the time on your leaflet.',
+      'missing-time': 'Enter the time from your leaflet.',
       'empty-window': 'The two times must differ.',
     },
-    checkTimes: 'Not saved: check the times marked above.',
+    checkTimes: 'Not saved: check “When to put it out”.',
     save: 'Save',
     delete: 'Delete my calendar',
     dialogs: {
@@ -45,7 +46,8 @@ export const editorMessages = defineMessages({
   },
   it: {
     instructions: 'Tocca i giorni di raccolta indicati sul tuo volantino AMA.',
-    checkCopy: 'Confronta questi giorni con il tuo volantino AMA, poi salva.',
+    checkCopy: 'Confronta questi giorni con il tuo volantino AMA.',
+    restored: 'Ecco le modifiche che non avevi ancora salvato.',
     streetBellHint: 'Lascia vuoto se va nella campana.',
     timeTitle: 'Quando mettere fuori',
     sharedTime: 'Stesso orario per tutto',
@@ -61,7 +63,7 @@ export const editorMessages = defineMessages({
       'missing-time': 'Inserisci l’orario del tuo volantino.',
       'empty-window': 'I due orari devono essere diversi.',
     },
-    checkTimes: 'Non salvato: controlla gli orari segnalati sopra.',
+    checkTimes: 'Non salvato: controlla «Quando mettere fuori».',
     save: 'Salva',
     delete: 'Elimina il mio calendario',
     dialogs: {

@@ -84,7 +84,8 @@ function createEvent(entry: ScheduleEntry, uid: string, options: ExportOptions):
     alarms: [
       {
         action: 'DISPLAY',
-        description: summary,
+        // ts-ics does not escape this field. Calendar apps show the event's summary.
+        description: APP_NAME,
         trigger: {
           type: 'relative',
           value: { before: alarmOffset < 0, minutes: Math.abs(alarmOffset) },

@@ -18,7 +18,7 @@ const exportMessages = defineMessages({
     failed: 'The file was not created. Try again.',
   },
   it: {
-    label: 'Aggiungi alla mia agenda',
+    label: 'Aggiungi all’agenda',
     hint: 'Apri il file con la tua app calendario: avrai eventi settimanali con avviso.',
     failed: 'Il file non è stato creato. Riprova.',
   },

@@ -63,8 +63,11 @@ export function listPendingPutOuts(entries: ScheduleEntry[], now: Date): PutOut[
 /** Lists what is pending on the next put-out day, then what is due on the morning after it. */
 export function listNextOut(entries: ScheduleEntry[], now: Date): PutOut[] {
   const putOuts = listPendingPutOuts(entries, now);
-  const firstOffset = putOuts[0]?.dayOffset ?? 0;
+  const [first] = putOuts;
+  if (!first) return [];
   return putOuts.filter(
-    (putOut) => putOut.dayOffset <= firstOffset + (isMorningRange(putOut) ? 1 : 0),
+    (putOut) =>
+      putOut.dayOffset <= first.dayOffset + (isMorningRange(putOut) ? 1 : 0) ||
+      putOut.endsAt <= first.endsAt,
   );
 }

@@ -1,5 +1,5 @@
 import { WEEKDAYS } from '@dove-va/content/src/calendar/schedule-time';
-import * as Notifications from 'expo-notifications';
+import type { NotificationTriggerInput } from 'expo-notifications';
 import { Linking, Platform } from 'react-native';
 import { ROME_ZONE } from '../../../time/rome-time';
 import type { Reminder } from './plan-reminders';
@@ -8,9 +8,14 @@ import { convertReminderToZone, toTriggerTime } from './trigger-time';
 
 const CHANNEL_ID = 'put-out-reminders';
 
+/** Importing expo-notifications has side effects, so it waits until the service is used. */
+function loadNotifications() {
+  return import('expo-notifications');
+}
+
 /** iOS repeats a trigger in a named time zone. Android repeats only in the device's zone. */
-function createTrigger(reminder: Reminder, now: Date): Notifications.NotificationTriggerInput {
-  const { CALENDAR, WEEKLY } = Notifications.SchedulableTriggerInputTypes;
+async function createTrigger(reminder: Reminder, now: Date): Promise<NotificationTriggerInput> {
+  const { CALENDAR, WEEKLY } = (await loadNotifications()).SchedulableTriggerInputTypes;
   if (Platform.OS === 'ios') {
     return { type: CALENDAR, repeats: true, timezone: ROME_ZONE, ...toTriggerTime(reminder) };
   }
@@ -18,14 +23,8 @@ function createTrigger(reminder: Reminder, now: Date): Notifications.Notificatio
   return { type: WEEKLY, channelId: CHANNEL_ID, ...toTriggerTime(deviceReminder) };
 }
 
-async function upsertChannel(name: string): Promise<void> {
-  if (Platform.OS !== 'android') return;
-  const importance = Notifications.AndroidImportance.HIGH;
-  await Notifications.setNotificationChannelAsync(CHANNEL_ID, { name, importance });
-}
-
-/** Uses local notifications only, which Expo Go supports too. It never requests a push token. */
-export function createReminderService(): ReminderService | null {
+async function configurePresentation(channelName: string): Promise<void> {
+  const Notifications = await loadNotifications();
   // Without a handler, a notification that fires while the app is open is dropped.
   Notifications.setNotificationHandler({
     handleNotification: async () => ({
@@ -35,17 +34,28 @@ export function createReminderService(): ReminderService | null {
       shouldSetBadge: false,
     }),
   });
+  if (Platform.OS !== 'android') return;
+  const importance = Notifications.AndroidImportance.HIGH;
+  await Notifications.setNotificationChannelAsync(CHANNEL_ID, { name: channelName, importance });
+}
 
+/** Uses local notifications only, which Expo Go supports too. It never requests a push token. */
+export function createReminderService(): ReminderService | null {
   return {
-    hasPermission: async () => (await Notifications.getPermissionsAsync()).granted,
+    async hasPermission() {
+      const Notifications = await loadNotifications();
+      return (await Notifications.getPermissionsAsync()).granted;
+    },
     async requestPermission(title) {
+      const Notifications = await loadNotifications();
       // Android 13 and later show the prompt only once a channel exists.
-      await upsertChannel(title);
+      await configurePresentation(title);
       const ios = { allowAlert: true, allowSound: true };
       return (await Notifications.requestPermissionsAsync({ ios })).granted;
     },
     async replaceReminders(title, reminders, now) {
-      if (reminders.length > 0) await upsertChannel(title);
+      const Notifications = await loadNotifications();
+      if (reminders.length > 0) await configurePresentation(title);
       for (const weekday of WEEKDAYS) {
         // Scheduling under an existing identifier replaces that notification.
         const identifier = `put-out-${weekday}`;
