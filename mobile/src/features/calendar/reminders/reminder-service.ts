@@ -64,7 +64,7 @@ export function createReminderService(): ReminderService | null {
           await Notifications.scheduleNotificationAsync({
             identifier,
             content: { title, body: reminder.body, sound: true },
-            trigger: createTrigger(reminder, now),
+            trigger: await createTrigger(reminder, now),
           });
         } else {
           await Notifications.cancelScheduledNotificationAsync(identifier);
