@@ -51,4 +51,9 @@ async function runSearch(): Promise<void> {
   }
 }
 
+// A reader such as `head` may close the pipe before the input ends.
+process.stdout.on('error', (error: NodeJS.ErrnoException) => {
+  if (error.code === 'EPIPE') process.exit(0);
+  exitWithError(error);
+});
 runSearch().catch(exitWithError);

@@ -131,7 +131,7 @@ empty:
   opposite: full
   excludedStreams: [organic, oil, medicines]
   words:
-    it: [vuoto, finito, svuotato, esaurito, terminato]
+    it: [vuoto, finito, svuotato, esaurito, terminato, scarico]
     en: [empty, emptied, finished, used up]
 full:
   group: fill
@@ -147,6 +147,10 @@ full:
         inutilizzato,
         mezzo vuoto,
         mezza vuota,
+        mezze vuote,
+        mezzi vuoti,
+        semivuoto,
+        semipieno,
         quasi vuoto,
         quasi vuota,
         quasi finito,
@@ -154,7 +158,18 @@ full:
         a metà,
       ]
     en:
-      [full, leftover, unused, unopened, residue, contents, half empty, almost empty, nearly empty]
+      [
+        full,
+        leftover,
+        unused,
+        unopened,
+        residue,
+        contents,
+        half empty,
+        partially empty,
+        almost empty,
+        nearly empty,
+      ]
 clean:
   group: soil
   opposite: dirty
@@ -166,8 +181,8 @@ dirty:
   opposite: clean
   excludedStreams: [paper, clothes]
   words:
-    it: [sporco, unto, macchiato, bagnato, imbevuto, intriso, contaminato]
-    en: [dirty, greasy, soiled, stained, wet, oily]
+    it: [sporco, unto, macchiato, bagnato, imbevuto, intriso, contaminato, con avanzi, con resti]
+    en: [dirty, greasy, grease, soiled, stained, wet, oily]
 small:
   group: size
   words:
@@ -178,7 +193,21 @@ large:
   opposite: small
   excludedStreams: [residual]
   words:
-    it: [grande, grosso, ingombrante, voluminoso, gigante]
+    it:
+      [
+        grande,
+        grosso,
+        ingombrante,
+        voluminoso,
+        sonoro,
+        riscaldato,
+        motorizzato,
+        con luce,
+        con luci,
+        con musica,
+        con suoni,
+        gigante,
+      ]
     en: [large, big, oversized, giant]
 many:
   group: size

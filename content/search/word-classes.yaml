@@ -24,6 +24,16 @@ stop:
       quella,
       sto,
       sta,
+      ciao,
+      salve,
+      scusa,
+      grazie,
+      liberarmi,
+      libero,
+      disfarmi,
+      raccolta,
+      ritiro,
+      chi,
       dove,
       dov,
       ndo,
@@ -83,6 +93,11 @@ stop:
       anche,
       solo,
       ancora,
+      del tutto,
+      completamente,
+      totalmente,
+      proprio,
+      dentro,
       ecc,
       etc,
       es,
@@ -140,6 +155,14 @@ stop:
       can we,
       be,
       have,
+      has,
+      still,
+      yet,
+      completely,
+      totally,
+      fully,
+      quite,
+      inside,
       want,
       need,
       please,
@@ -208,7 +231,7 @@ conjunction:
 # A negation applies to the next word.
 negation:
   it: [non, senza, 'no', privo, priva, privi, prive, escluso, esclusa, esclusi, escluse, tranne]
-  en: [not, non, 'no', without, except, excluding]
+  en: [not, non, 'no', isn t, aren t, isnt, without, except, excluding]
 
 # Words that never change the answer, so a result need not explain them.
 neutral:
@@ -269,6 +292,10 @@ neutral:
       dimensione,
       quantità,
       formato,
+      riciclabile,
+      pollici,
+      watt,
+      volt,
       litro,
       kg,
       ml,
@@ -303,6 +330,7 @@ neutral:
       materiale,
       prodotto,
       roba,
+      cose,
       paio,
       set,
       kit,
@@ -389,6 +417,10 @@ neutral:
       personal,
       dismantled,
       partially,
+      sharp,
+      liquid,
+      backyard,
+      picnic,
     ]
 
 # Containers that touch their contents: dangerous contents change the answer.
@@ -459,6 +491,7 @@ outerPack:
       scatolina,
       scatolone,
       cartone,
+      retina,
       imballaggio,
       imballo,
       involucro,
@@ -485,6 +518,7 @@ part:
       telecomando,
       lampadina,
       istruzioni,
+      bugiardino,
       scontrino,
       volantino,
       catalogo,

@@ -21,6 +21,9 @@ cases:
       it: Pochi frammenti
       en: A few fragments
     qualifiers: [small]
+    keywords:
+      it: [vetro del quadro]
+      en: []
     streamId: residual
     steps: [wrap-sharp]
     basis:

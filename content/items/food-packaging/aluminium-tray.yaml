@@ -5,7 +5,7 @@ synonyms:
   it: [teglia usa e getta, contenitore di alluminio]
   en: [aluminium tray, foil container]
 keywords:
-  it: [pirottino di alluminio, stampino di alluminio]
+  it: [pirottino di alluminio, stampino di alluminio, piatto di alluminio]
   en: [aluminum pie plate, foil pan, disposable roasting pan, foil cupcake case]
 frequency: 3
 cases:

@@ -5,7 +5,7 @@ synonyms:
   it: [bicchierino di carta, bicchiere di cartone]
   en: [takeaway coffee cup, disposable coffee cup]
 keywords:
-  it: [bicchiere da asporto]
+  it: [bicchiere da asporto, tazza di carta]
   en: [coffee cup, to-go cup, hot drink cup, fountain drink cup]
 frequency: 3
 cases:

@@ -5,7 +5,7 @@ synonyms:
   it: [caramelle, cioccolato]
   en: [sweets, chocolate]
 keywords:
-  it: [cioccolatini, confetti, torrone, liquirizia]
+  it: [cioccolatini, confetti, torrone, liquirizia, uovo di cioccolato]
   en: [candy, toffee, marshmallows]
 frequency: 2
 cases:

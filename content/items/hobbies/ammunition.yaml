@@ -5,7 +5,7 @@ synonyms:
   it: [cartucce da caccia, armi]
   en: [bullets, firearm]
 keywords:
-  it: [proiettili, fucile, pistola, polvere da sparo, esplosivi, residuato bellico]
+  it: [proiettili, fucile, pistola, polvere da sparo, esplosivi, residuato bellico, bomba]
   en: [gun, shotgun shells, gunpowder, explosives, weapons, ammo]
 frequency: 1
 cases:

@@ -1,5 +1,5 @@
 name:
-  it: Carta e cartone PAP (20–22)
+  it: PAP 20–22 (carta e cartone)
   en: PAP paper and card (20–22)
 synonyms:
   it: [imballaggio cellulosico]

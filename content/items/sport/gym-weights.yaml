@@ -6,7 +6,7 @@ synonyms:
   en: [dumbbells, barbell]
 keywords:
   it: [kettlebell, dischi di ghisa]
-  en: [kettlebell, weight plates]
+  en: [kettlebell, weight plates, weights]
 frequency: 1
 cases:
   - streamId: bulky

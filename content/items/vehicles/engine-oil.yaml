@@ -5,7 +5,7 @@ synonyms:
   it: [olio lubrificante esausto, olio minerale]
   en: [motor oil, lubricating oil]
 keywords:
-  it: [olio della macchina, olio del cambio, olio idraulico, olio lubrificante, olio dell'auto]
+  it: [olio della macchina, olio del cambio, olio idraulico, olio lubrificante, olio dell'auto, olio per motosega, olio per catena]
   en: [gear oil, transmission fluid, hydraulic oil, two-stroke oil, power steering fluid]
 frequency: 1
 cases:

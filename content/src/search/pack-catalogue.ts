@@ -4,7 +4,9 @@ import type { CatalogueCase, CatalogueItem } from '../items/item-schema';
 import {
   deriveItemId,
   FIELD_SEPARATOR,
+  ITEM_SEPARATOR,
   TERM_SEPARATOR,
+  toggleInitialCase,
   type PackedCase,
   type PackedCatalogue,
 } from './packed-catalogue';
@@ -19,7 +21,7 @@ function joinTexts(texts: string[], separator: string): string {
 function packTerms({ name, synonyms, keywords, cases }: CatalogueItem, language: Language): string {
   const lists = [synonyms, keywords, ...cases.map((itemCase) => itemCase.keywords)];
   const fields = [
-    name[language],
+    toggleInitialCase(name[language]),
     ...lists.map((list) => joinTexts(list?.[language] ?? [], TERM_SEPARATOR)),
   ];
   return joinTexts(
@@ -52,6 +54,11 @@ export function packCatalogue({
     ...Object.values(phrases),
     ...instructions.filter((instruction) => typeof instruction !== 'string'),
   ];
+  const packColumn = (language: Language) =>
+    joinTexts(
+      items.map((item) => packTerms(item, language)),
+      ITEM_SEPARATOR,
+    );
   return {
     meta,
     frequencies: items.map(({ frequency }) => frequency),
@@ -61,8 +68,8 @@ export function packCatalogue({
     texts: { en: texts.map(({ en }) => en), it: texts.map(({ it }) => it) },
     vocabulary,
     terms: {
-      it: items.map((item) => packTerms(item, 'it')),
-      en: items.map((item) => packTerms(item, 'en')),
+      it: packColumn('it'),
+      en: packColumn('en'),
     },
     ids: items.map(({ id, name }) => (id === deriveItemId(name.en) ? '' : id)),
   };

@@ -4,7 +4,9 @@ import type { CatalogueCase, CatalogueItem } from '../items/item-schema';
 import {
   deriveItemId,
   FIELD_SEPARATOR,
+  ITEM_SEPARATOR,
   TERM_SEPARATOR,
+  toggleInitialCase,
   type PackedCase,
   type PackedCatalogue,
 } from './packed-catalogue';
@@ -44,10 +46,15 @@ export function unpackCatalogue(packed: PackedCatalogue): Catalogue {
     };
   }
 
+  const termRows = {
+    it: packed.terms.it.split(ITEM_SEPARATOR),
+    en: packed.terms.en.split(ITEM_SEPARATOR),
+  };
   const items = packed.frequencies.map((frequency, itemIndex): CatalogueItem => {
-    const terms = readText(packed.terms, itemIndex);
+    const terms = readText(termRows, itemIndex);
     const fields = { it: terms.it.split(FIELD_SEPARATOR), en: terms.en.split(FIELD_SEPARATOR) };
-    const name = readText(fields, NAME_FIELD);
+    const packedName = readText(fields, NAME_FIELD);
+    const name = { it: toggleInitialCase(packedName.it), en: toggleInitialCase(packedName.en) };
     const cases = packed.cases[itemIndex]?.map((packedCase, caseIndex) =>
       unpackCase(packedCase, readTerms(fields, FIRST_CASE_FIELD + caseIndex)),
     );

@@ -1,6 +1,6 @@
 import type { QueryWord } from './parse-query';
 import { Points } from './points';
-import type { Term } from './search-index';
+import type { Term } from './term';
 
 /** A term that shares words with the query. A mask is a union of the `bit` of query words. */
 export interface Candidate {
@@ -47,9 +47,16 @@ export function recordWord(
   candidate.matchedWordCount++;
   candidate.hasSynonym ||= isSynonym;
   candidate.score += getMatchPoints(word, isSynonym) - Points.missingTermWord;
-  if (form !== candidate.term.head) return;
-  candidate.headWord = word;
-  if (word.isHead && word.role !== 'neutral') candidate.score += Points.head;
+  if (form === candidate.term.head) candidate.headWord = word;
+}
+
+/** A neutral head earns its points only with the rest of its term: "oggetto di vetro". */
+export function getHeadPoints(candidate: Candidate): number {
+  const { headWord, term } = candidate;
+  if (!headWord?.isHead) return 0;
+  const isDistinctive =
+    headWord.role !== 'neutral' || (term.wordCount > 1 && isTermComplete(candidate));
+  return isDistinctive ? Points.head : 0;
 }
 
 export function hasTermWord({ termMask }: Candidate, { bit }: QueryWord): boolean {

@@ -4,7 +4,7 @@ import { hasItemWord, type Candidate } from './candidate';
 import { findQualifiers, type Lexicon, type Qualifier } from './lexicon';
 import type { QueryWord } from './parse-query';
 import { Points } from './points';
-import type { Term } from './search-index';
+import type { Term } from './term';
 import { isDangerousStream } from './word-streams';
 
 /** A candidate with the stream that it would show. */
@@ -15,6 +15,12 @@ export interface Answer {
 
 function joinNameAndTerm({ item, language, text }: Term): string {
   return `${normalizeText(item.name[language])} ${text}`;
+}
+
+function dependsOnMaterial({ item }: Term, { qualifiersById }: Lexicon): boolean {
+  return item.cases.every(({ qualifiers }) =>
+    qualifiers?.some((id) => qualifiersById.get(id)?.group === 'material'),
+  );
 }
 
 function explainQualifier(
@@ -30,13 +36,17 @@ function explainQualifier(
     return Points.itemWord;
   }
   if (qualifier.excludedStreams?.includes(streamId)) return null;
-  const isContradicted = statedQualifiers.length > 0 && !hasItemWord(candidate, word);
+  const hasRival =
+    statedQualifiers.length > 0 ||
+    (qualifier.group === 'material' && dependsOnMaterial(candidate.term, lexicon));
+  const isContradicted = hasRival && !hasItemWord(candidate, word);
   return isContradicted ? null : Points.compatibleWord;
 }
 
 /** Returns true if `word` says only what a pack held or what a part belonged to. */
 function isHarmlessComplement(word: QueryWord, head: QueryWord): boolean {
   if (!word.isKnown || !head.nounClass || head.nounClass === 'shape') return false;
+  if (word.entryIndex !== head.entryIndex && word.position === 'subject') return false;
   // Any cap is a cap, but a box may still hold fireworks and a camper's battery is not a torch's.
   return !word.isDangerous || (head.nounClass === 'part' && !head.isDangerous);
 }

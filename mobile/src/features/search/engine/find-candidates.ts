@@ -1,16 +1,22 @@
 import type { CatalogueItem } from '@dove-va/content/src/items/item-schema';
-import { createCandidate, isTermComplete, recordWord, type Candidate } from './candidate';
+import {
+  createCandidate,
+  getHeadPoints,
+  isTermComplete,
+  recordWord,
+  type Candidate,
+} from './candidate';
 import { findNumberForms, listGenderForms } from './inflections';
 import type { Query, QueryWord } from './parse-query';
 import { canNameThing } from './parse-words';
 import { Points } from './points';
 import {
-  NEGATION_PREFIX,
+  findTermsWithWord,
   orderIndexes,
   type LanguageIndex,
   type SearchIndex,
-  type Term,
 } from './search-index';
+import type { Term } from './term';
 
 /** Only this many items are examined word by word. */
 const SHORTLIST_LENGTH = 12;
@@ -23,42 +29,37 @@ interface Posting {
   isSynonym: boolean;
 }
 
-/** Returns the words of the index that are `word`, apart from inflection. */
-function listOwnForms(word: QueryWord, { language, postings }: LanguageIndex): string[] {
-  const text = word.isNegated ? NEGATION_PREFIX + word.text : word.text;
+/** Returns the words that are `word`, apart from inflection. */
+function listOwnForms(word: QueryWord, { language, termWords }: LanguageIndex): string[] {
   const isAdjective = language === 'it' && !word.isHead && !canNameThing(word);
-  return isAdjective ? listGenderForms(text) : findNumberForms(text, language, postings);
+  return isAdjective ? listGenderForms(word.text) : findNumberForms(word.text, language, termWords);
 }
 
 function listSynonymForms(
   word: QueryWord,
-  { language, lexicon, postings }: LanguageIndex,
+  { language, lexicon, termWords }: LanguageIndex,
 ): string[] {
-  if (word.qualifier) return word.isHead ? [] : word.qualifier.forms;
   if (word.isNegated) return [];
+  if (word.qualifier) return word.isHead ? [] : word.qualifier.forms;
   return findNumberForms(word.text, language, lexicon.synonyms)
     .flatMap((form) => lexicon.synonyms.get(form) ?? [])
-    .flatMap((synonym) => findNumberForms(synonym, language, postings));
+    .flatMap((synonym) => findNumberForms(synonym, language, termWords));
 }
 
 /** Lists synonyms last. A word of the index matches only the first query word that claims it. */
 function listPostings({ words, language }: Query, index: SearchIndex): Posting[] {
   const [ownIndex, otherIndex] = orderIndexes(index, language);
-  const postings = new Map<Term[], Posting>();
+  const postings = new Map<string, Posting>();
   function addForms(word: QueryWord, languageIndex: LanguageIndex, isSynonym: boolean): void {
-    const forms = isSynonym
-      ? listSynonymForms(word, languageIndex)
-      : listOwnForms(word, languageIndex);
-    for (const form of forms) {
-      const terms = languageIndex.postings.get(form);
-      if (terms && !postings.has(terms)) postings.set(terms, { word, form, terms, isSynonym });
+    const listForms = isSynonym ? listSynonymForms : listOwnForms;
+    for (const form of listForms(word, languageIndex)) {
+      const terms = findTermsWithWord(form, languageIndex);
+      if (terms.length > 0 && !postings.has(form))
+        postings.set(form, { word, form, terms, isSynonym });
     }
   }
 
-  for (const word of words) {
-    addForms(word, ownIndex, false);
-    if (!word.isKnown || words.length === 1) addForms(word, otherIndex, false);
-  }
+  for (const word of words) addForms(word, word.isKnown ? ownIndex : otherIndex, false);
   if (words.length > 1) words.forEach((word) => addForms(word, ownIndex, true));
   return Array.from(postings.values());
 }
@@ -69,6 +70,7 @@ function collectCandidates(postings: Posting[]): Candidate[] {
   const itemMasks = new Map<CatalogueItem, number>();
   for (const { word, form, terms, isSynonym } of postings) {
     terms.forEach((term) => {
+      if ((term.negatedWord === form) !== word.isNegated) return;
       let candidate = candidates.get(term);
       if (!isSynonym) {
         itemMasks.set(term.item, (itemMasks.get(term.item) ?? 0) | word.bit);
@@ -80,6 +82,7 @@ function collectCandidates(postings: Posting[]): Candidate[] {
   }
   candidates.forEach((candidate) => {
     candidate.itemMask = itemMasks.get(candidate.term.item) ?? 0;
+    candidate.score += getHeadPoints(candidate);
   });
   return Array.from(candidates.values());
 }

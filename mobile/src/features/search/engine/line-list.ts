@@ -1,28 +1,27 @@
-export const LINE_BREAK = '\n';
+/** Prepended to a fragment, it anchors the fragment to the start of a line. */
+export const LINE_START = '\n ';
+/** Appended to a fragment, it anchors the fragment to the end of a line. */
+export const LINE_END = ' \n';
 
 /**
- * Strings joined into one, each between two line breaks. Scanning it with the native `indexOf` is
- * much faster than a JavaScript loop on an engine without a JIT.
+ * Strings joined into one, with a space on both sides of every word. Scanning it with the native
+ * `indexOf` is much faster than a JavaScript loop on an engine without a JIT.
  */
 export type LineList = string;
 
-export function joinLines(lines: Iterable<string>): LineList {
-  return LINE_BREAK + Array.from(lines).join(LINE_BREAK) + LINE_BREAK;
+export function joinLines(lines: string[]): LineList {
+  return LINE_START + lines.join(' \n ') + LINE_END;
 }
 
-/**
- * Returns the first `limit` lines that contain `fragment`. A LINE_BREAK at either end of
- * `fragment` anchors it to that end of the line.
- */
+/** Returns the first `limit` lines that contain `fragment`, which must not be empty. */
 export function findLines(list: LineList, fragment: string, limit = Infinity): string[] {
   const lines: string[] = [];
-  let offset = list.indexOf(fragment);
-  while (offset !== -1 && lines.length < limit) {
-    const start = list.lastIndexOf(LINE_BREAK, offset) + 1;
-    const end = list.indexOf(LINE_BREAK, start);
-    if (end === -1) break;
-    lines.push(list.slice(start, end));
-    offset = list.indexOf(fragment, end);
+  let lineEnd = 0;
+  while (lines.length < limit) {
+    const offset = list.indexOf(fragment, lineEnd);
+    if (offset === -1) break;
+    lineEnd = list.indexOf('\n', offset + 1);
+    lines.push(list.slice(list.lastIndexOf('\n', offset), lineEnd).trim());
   }
   return lines;
 }

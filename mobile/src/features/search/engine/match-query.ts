@@ -7,6 +7,8 @@ import { correctUnknownWords, generalizeHead, joinCompounds } from './rewrite-qu
 import type { LanguageIndex, SearchIndex } from './search-index';
 import type { Correction } from './spelling';
 
+const MIN_NON_WASTE_LENGTH = 3;
+
 /** Returns the query from its first meaningful word on: "bott" for "dove butto la bott". */
 function stripQuestion({ text, words: [firstWord] }: Query): string {
   if (!firstWord || firstWord.isNegated) return text;
@@ -43,6 +45,12 @@ function filterNonWasteMatches(
   });
 }
 
+/** Returns true for "farm" under the Italian interface, where it is the start of "farmaci". */
+function isStartOfOtherWord(query: Query, matches: Match[], language: Language): boolean {
+  if (query.language === language && query.text.length >= MIN_NON_WASTE_LENGTH) return false;
+  return matches.some(({ tier, term }) => tier === Tier.prefix && term.language === language);
+}
+
 function isConfident(match: Match): boolean {
   return !match.isApproximate;
 }
@@ -60,14 +68,16 @@ function collectMatches(
   const isHalfTyped = isPartOfTerm && query.words.some((word) => !word.isKnown);
   if (!isHalfTyped) matches.push(...matchWords(query, index));
 
-  if (isNonWasteQuery(query, index))
+  if (isNonWasteQuery(query, index) && !isStartOfOtherWord(query, matches, language)) {
     return filterNonWasteMatches(matches, query.text, index[language]);
+  }
   if (matches.some(({ tier }) => tier <= Tier.substring)) return matches;
 
   const corrections = [...joinCompounds(query, index), ...correctUnknownWords(query, index)];
   matches.push(...matchOneEdit(query, index), ...matchRewrites(corrections, query.language, index));
   if (matches.some(isConfident)) return matches;
-  return [...matchRewrites(generalizeHead(query), query.language, index), ...matches];
+  const genericMatches = matchRewrites(generalizeHead(query), query.language, index);
+  return [...rankMatches(genericMatches, language).slice(0, 1), ...matches];
 }
 
 /** Returns the best match of each item for `rawText`, best first. */

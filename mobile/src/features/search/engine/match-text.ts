@@ -1,9 +1,10 @@
 import type { Language } from '@dove-va/contract/src/language';
-import { findLines, LINE_BREAK } from './line-list';
+import { findLines, LINE_START } from './line-list';
 import { Tier, type Match } from './match';
 import { isKnownWord, type Query } from './parse-query';
-import { orderIndexes, type LanguageIndex, type SearchIndex, type Term } from './search-index';
+import { findTerm, orderIndexes, type LanguageIndex, type SearchIndex } from './search-index';
 import { findCorrections } from './spelling';
+import type { Term } from './term';
 
 /** A shorter last word counts as half typed even if it is a word: "can" may become "candle". */
 const MIN_COMPLETE_WORD_LENGTH = 4;
@@ -12,12 +13,15 @@ const MIN_WHOLE_WORD_LENGTH = 3;
 /** An item often has several matching terms, so a scan reads this many lines for each result. */
 const LINES_PER_RESULT = 3;
 
+/** Above any score of an inflected match. The longer of two literal matches wins. */
+const LITERAL_SCORE = 1000;
+
 type Placement = Pick<Match, 'tier' | 'score' | 'isApproximate'>;
 
-/** Classifies the occurrence of `text` in `termText`. */
+/** Classifies the occurrence of `text` in `term`. */
 function classifyOccurrence(text: string, term: Term, isLastWordComplete: boolean): Placement {
   if (term.text === text)
-    return { tier: Tier.exact, score: Number.MAX_SAFE_INTEGER, isApproximate: false };
+    return { tier: Tier.exact, score: LITERAL_SCORE + text.length, isApproximate: false };
   const paddedTermText = ` ${term.text} `;
   const offset = paddedTermText.indexOf(` ${text}`);
   const hasWholeWords = paddedTermText.includes(` ${text} `);
@@ -60,8 +64,8 @@ export function matchText(
   const matches = new Map<Term, Match>();
   const confidentItemIds = new Set<string>();
 
-  function addMatch(termText: string, { termsByText }: LanguageIndex): void {
-    const term = termsByText.get(termText);
+  function addMatch(termText: string, languageIndex: LanguageIndex): void {
+    const term = findTerm(termText, languageIndex);
     if (!term || matches.has(term)) return;
     const { tier, score, isApproximate } = classifyOccurrence(
       text,
@@ -75,7 +79,7 @@ export function matchText(
 
   const indexes = orderIndexes(index, language);
   for (const languageIndex of indexes) addMatch(text, languageIndex);
-  for (const fragment of [LINE_BREAK + text, ` ${text}`, text]) {
+  for (const fragment of [LINE_START + text, ` ${text}`, text]) {
     for (const languageIndex of indexes) {
       const lineLimit = (itemLimit - confidentItemIds.size) * LINES_PER_RESULT;
       for (const termText of findLines(languageIndex.termList, fragment, lineLimit)) {
@@ -89,9 +93,9 @@ export function matchText(
 /** Returns the terms that are one edit from the whole query. */
 export function matchOneEdit({ text, words, language }: Query, index: SearchIndex): Match[] {
   const hasOnlyRealWords = words.every((word) => word.isKnown);
-  return orderIndexes(index, language).flatMap(({ termList, termsByText }) =>
-    findCorrections(termList, text).flatMap((correction) => {
-      const term = termsByText.get(correction.text);
+  return orderIndexes(index, language).flatMap((languageIndex) =>
+    findCorrections(languageIndex.termList, text).flatMap((correction) => {
+      const term = findTerm(correction.text, languageIndex);
       if (!term) return [];
       const differsInSpacing = correction.text.replaceAll(' ', '') === text.replaceAll(' ', '');
       const isOtherWord = hasOnlyRealWords && !differsInSpacing;

@@ -8,6 +8,7 @@ import { canNameThing } from './parse-words';
 import { Points } from './points';
 import type { LanguageIndex, SearchIndex } from './search-index';
 import { findEmptyCase, selectCase } from './select-case';
+import { getCaseStreamId } from './term';
 import { isDangerousStream } from './word-streams';
 
 /**
@@ -19,8 +20,8 @@ function findContainerWord(candidate: Candidate, extraWords: QueryWord[]): Query
   if (!isTermComplete(candidate) || headWord?.nounClass === 'container' || headWord?.qualifier)
     return undefined;
   const isFull = extraWords.some((word) => word.qualifier?.id === 'full');
-  if (!isFull && !isDangerousStream(term.streamId) && findEmptyCase(term.item) === null)
-    return undefined;
+  const leavesResidue = isDangerousStream(term.streamId) && term.streamId !== 'batteries';
+  if (!isFull && !leavesResidue && findEmptyCase(term.item) === null) return undefined;
   return extraWords.find(
     (word) =>
       word.isHead && (word.nounClass === 'container' || (word.nounClass === 'outerPack' && isFull)),
@@ -49,6 +50,8 @@ function isTermTooSpecific(candidate: Candidate, words: QueryWord[], lexicon: Le
 /** Returns true if the query and the term name the same thing, in either order of words. */
 function hasSameSubject(candidate: Candidate, words: QueryWord[], caseWords: QueryWord[]): boolean {
   if (candidate.headWord?.isHead) return true;
+  // "carta con scotch" is not "scotch di carta".
+  if (candidate.headWord?.isContents) return false;
   const isHeadCovered = words.some(
     (word) =>
       word.isHead &&
@@ -66,7 +69,7 @@ function evaluateCandidate(candidate: Candidate, words: QueryWord[], index: Lang
   // The container of a harmless product is taken as empty; that of a dangerous one, never.
   const isEmptyContainer = containerWord && !isDangerousStream(term.streamId);
   const caseIndex = selection.caseIndex ?? (isEmptyContainer ? findEmptyCase(term.item) : null);
-  const answer = { candidate, streamId: (term.item.cases[caseIndex ?? 0] ?? term).streamId };
+  const answer = { candidate, streamId: getCaseStreamId(term.item, caseIndex) };
 
   let score = candidate.score + (headWord?.entryIndex ?? 0) * Points.laterListEntry;
   let isApproximate = isTermTooSpecific(candidate, words, index.lexicon);

@@ -1,5 +1,5 @@
 import type { Language } from '@dove-va/contract/src/language';
-import type { Term } from './search-index';
+import type { Term } from './term';
 
 /** The ranking order: a lower tier comes first. */
 export const Tier = {

@@ -45,19 +45,20 @@ function isNonWasteWord(word: string, { language, lexicon }: LanguageIndex): boo
 
 export function isKnownWord(word: string, index: LanguageIndex): boolean {
   return (
-    index.postings.has(word) ||
+    index.termWords.has(word) ||
     isVocabularyEntry(word, index.lexicon) ||
-    findNumberForms(word, index.language, index.postings).length > 0 ||
+    findNumberForms(word, index.language, index.termWords).length > 0 ||
     isNonWasteWord(word, index)
   );
 }
 
 /** Returns true if the query has nouns, and all of them are everyday words that name no waste. */
-export function isNonWasteQuery({ words, language }: Query, index: SearchIndex): boolean {
-  const nouns = words.some(canNameThing) ? words.filter(canNameThing) : words;
+export function isNonWasteQuery({ tokens, words, language }: Query, index: SearchIndex): boolean {
+  const things = words.filter(canNameThing).map(({ text }) => text);
+  const nouns = things.length > 0 ? things : tokens;
   return (
-    nouns.some(({ text }) => isNonWasteWord(text, index[language])) &&
-    nouns.every(({ text }) => isNonWasteWord(text, index.it) || isNonWasteWord(text, index.en))
+    nouns.some((text) => isNonWasteWord(text, index[language])) &&
+    nouns.every((text) => isNonWasteWord(text, index.it) || isNonWasteWord(text, index.en))
   );
 }
 

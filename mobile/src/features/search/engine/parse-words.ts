@@ -1,11 +1,17 @@
 import { normalizeText } from '@dove-va/contract/src/normalize-text';
 import { isPreposition, type FunctionClass, type Lexicon, type Qualifier } from './lexicon';
 
-const PUNCTUATION = /([()[\],;/&+]|\s[-–]\s|:)/;
-const LIST_SEPARATORS = new Set([',', ';', '/', '&', '+']);
-const ASIDE_OPENERS = new Set(['(', '[', '-', '–', ':']);
-const ASIDE_CLOSERS = new Set([')', ']']);
-const QUANTITY_OR_LETTER = /^(\d+[a-z]{0,2}|[a-z])$/;
+type Marker = FunctionClass | 'asideStart' | 'asideEnd';
+
+const PUNCTUATION = /([()[\],;/&+:]|\s[-–]\s)/;
+const PUNCTUATION_MARKERS = new Map<string, Marker>([
+  ...[...',;/&+'].map((mark) => [mark, 'conjunction'] as const),
+  ...[...'([-–:'].map((mark) => [mark, 'asideStart'] as const),
+  ...[...')]'].map((mark) => [mark, 'asideEnd'] as const),
+]);
+const NEUTRAL_MEANING = { role: 'neutral', qualifier: undefined } as const;
+/** Quantities and model codes: "500ml", "e27", "c". */
+const NUMBER_OR_LETTER = /\d|^[a-z]$/;
 const MAX_PHRASE_LENGTH = 3;
 
 export interface ParsedWord {
@@ -21,6 +27,13 @@ export interface ParsedWord {
   position: 'subject' | 'complement' | 'aside';
   /** The index of the list entry that holds the word: 1 for "riviste" in "giornali e riviste". */
   entryIndex: number;
+}
+
+interface ParserState extends Pick<ParsedWord, 'position' | 'entryIndex'> {
+  words: ParsedWord[];
+  hasSubject: boolean;
+  /** The marker that applies to the next word. */
+  pendingMarker: Marker | undefined;
 }
 
 /** Splits `text` into normalized words and the punctuation that structures a list. */
@@ -57,52 +70,73 @@ function classifyPhrase(
   const stated = lexicon.qualifiers.get(phrase);
   const qualifier = isNegated ? lexicon.qualifiersById.get(stated?.opposite ?? '') : stated;
   if (qualifier) return { role: 'qualifier', qualifier };
-  const isNeutral =
-    isNegated || lexicon.neutralWords.has(phrase) || QUANTITY_OR_LETTER.test(phrase);
+  const isNeutral = isNegated || lexicon.neutralWords.has(phrase) || NUMBER_OR_LETTER.test(phrase);
   return { role: isNeutral ? 'neutral' : 'noun', qualifier };
+}
+
+/** Applies a function word or a punctuation mark to `state`. */
+function applyMarker(state: ParserState, marker: Marker): void {
+  // In "non è vuota" the verb, once normalized, looks like the conjunction "e".
+  if (state.pendingMarker === 'negation' && marker === 'conjunction') return;
+  if (marker === 'asideStart') {
+    if (state.hasSubject) state.position = 'aside';
+  } else if (marker === 'asideEnd') {
+    if (state.position === 'aside') state.position = 'complement';
+  } else if (marker === 'conjunction') {
+    if (state.position !== 'subject') state.position = 'aside';
+    else if (state.hasSubject) state.entryIndex++;
+  } else if (isPreposition(marker) && state.position === 'subject' && state.hasSubject) {
+    state.position = 'complement';
+  }
+  if (marker !== 'stop' && marker !== 'preposition') state.pendingMarker = marker;
+}
+
+/** Returns true for "tessuto" in "borsa in pelle o tessuto": the first alternative decides. */
+function isAlternative(
+  qualifier: Qualifier | undefined,
+  { words, position, pendingMarker }: ParserState,
+): boolean {
+  const group = words[words.length - 1]?.qualifier?.group;
+  const isListed = pendingMarker === 'conjunction' && position === 'aside';
+  return isListed && group === qualifier?.group && (group === 'material' || group === 'size');
+}
+
+function appendPhrase(state: ParserState, phraseTokens: string[], lexicon: Lexicon): void {
+  const { position, entryIndex, pendingMarker } = state;
+  const isNegated = pendingMarker === 'negation';
+  const isContents = pendingMarker === 'contents';
+  const meaning = classifyPhrase(phraseTokens.join(' '), isNegated, lexicon);
+  const { role, qualifier } = isAlternative(meaning.qualifier, state) ? NEUTRAL_MEANING : meaning;
+  for (const text of phraseTokens) {
+    if (lexicon.functionWords.has(text)) continue;
+    state.words.push({ text, role, qualifier, isNegated, isContents, position, entryIndex });
+  }
+  state.hasSubject ||= canNameThing(meaning);
 }
 
 /** Drops the function words of `tokens`, and gives every other word its role and position. */
 export function parseWords(tokens: string[], lexicon: Lexicon): ParsedWord[] {
-  const words: ParsedWord[] = [];
-  let position: ParsedWord['position'] = 'subject';
-  let entryIndex = 0;
-  let precedingClass: FunctionClass | undefined;
-  let hasSubject = false;
-
+  const state: ParserState = {
+    words: [],
+    position: 'subject',
+    entryIndex: 0,
+    hasSubject: false,
+    pendingMarker: undefined,
+  };
   for (let start = 0; start < tokens.length;) {
     const phraseTokens = readPhrase(tokens, start, lexicon);
     const phrase = phraseTokens.join(' ');
-    const functionClass = lexicon.functionWords.get(phrase);
     start += phraseTokens.length;
-
-    if (ASIDE_OPENERS.has(phrase)) {
-      if (hasSubject) position = 'aside';
-    } else if (ASIDE_CLOSERS.has(phrase)) {
-      if (position === 'aside') position = 'complement';
-    } else if (functionClass === 'conjunction' || LIST_SEPARATORS.has(phrase)) {
-      if (position !== 'subject') position = 'aside';
-      else if (hasSubject) entryIndex++;
-    } else if (functionClass) {
-      if (isPreposition(functionClass) && position === 'subject' && hasSubject)
-        position = 'complement';
-      if (functionClass !== 'stop' && functionClass !== 'preposition')
-        precedingClass = functionClass;
-    } else if (precedingClass === 'destination' && hasSubject) {
-      precedingClass = undefined;
-    } else {
-      const isNegated = precedingClass === 'negation';
-      const isContents = precedingClass === 'contents';
-      const { role, qualifier } = classifyPhrase(phrase, isNegated, lexicon);
-      for (const text of phraseTokens) {
-        if (lexicon.functionWords.has(text)) continue;
-        words.push({ text, role, qualifier, isNegated, isContents, position, entryIndex });
-      }
-      hasSubject ||= canNameThing({ role, qualifier });
-      precedingClass = undefined;
+    const marker = PUNCTUATION_MARKERS.get(phrase) ?? lexicon.functionWords.get(phrase);
+    if (marker) {
+      applyMarker(state, marker);
+      continue;
     }
+    const isSuggestedBin = state.pendingMarker === 'destination' && state.hasSubject;
+    if (!isSuggestedBin) appendPhrase(state, phraseTokens, lexicon);
+    state.pendingMarker = undefined;
   }
-  return words;
+  return state.words;
 }
 
 /** Returns true for a noun or a material, and false for a state such as "vuoto". */

@@ -1,7 +1,12 @@
 import { listBaseNouns, listGenderForms, listNounForms } from './inflections';
-import { findLines, LINE_BREAK } from './line-list';
+import { findLines, LINE_START } from './line-list';
 import { isKnownWord, type Query, type QueryWord } from './parse-query';
-import { orderIndexes, type LanguageIndex, type SearchIndex } from './search-index';
+import {
+  findTermsWithWord,
+  orderIndexes,
+  type LanguageIndex,
+  type SearchIndex,
+} from './search-index';
 import { findCorrections, type Correction } from './spelling';
 
 /** Each rewrite costs one search by words. */
@@ -17,8 +22,9 @@ function replaceToken({ tokens }: Query, oldToken: string, newToken: string): st
 }
 
 /** Returns the corrections that occur in the most terms. */
-function selectCommonest(corrections: Correction[], { postings }: LanguageIndex): Correction[] {
-  const countTerms = ({ text }: Correction) => postings.get(text)?.length ?? 0;
+function selectCommonest(corrections: Correction[], index: LanguageIndex): Correction[] {
+  if (corrections.length <= MAX_REPLACEMENT_COUNT) return corrections;
+  const countTerms = ({ text }: Correction) => findTermsWithWord(text, index).length;
   return [...corrections]
     .sort((a, b) => countTerms(b) - countTerms(a))
     .slice(0, MAX_REPLACEMENT_COUNT);
@@ -26,7 +32,7 @@ function selectCommonest(corrections: Correction[], { postings }: LanguageIndex)
 
 function listCompletions(word: string, { wordList }: LanguageIndex): Correction[] {
   if (word.length < MIN_COMPLETED_LENGTH) return [{ text: '', isUncertain: false }];
-  return findLines(wordList, LINE_BREAK + word).map((text) => ({ text, isUncertain: false }));
+  return findLines(wordList, LINE_START + word).map((text) => ({ text, isUncertain: false }));
 }
 
 /** Returns what the unknown `word` may stand for, from the likeliest source that has anything. */
@@ -36,7 +42,9 @@ function listReplacements(
   index: LanguageIndex,
 ): Correction[] {
   const genderForms =
-    index.language === 'it' ? listGenderForms(word).filter((form) => index.postings.has(form)) : [];
+    index.language === 'it'
+      ? listGenderForms(word).filter((form) => index.termWords.has(form))
+      : [];
   // Another gender of an adjective is the same word; of a head noun, it is a different thing.
   if (genderForms.length > 0) return genderForms.map((text) => ({ text, isUncertain: isHead }));
   const completions = mayBeHalfTyped ? listCompletions(word, index) : [];
@@ -44,7 +52,7 @@ function listReplacements(
   const corrections = findCorrections(index.wordList, word);
   if (corrections.length > 0) return corrections;
   const baseNouns =
-    index.language === 'it' ? listBaseNouns(word).filter((noun) => index.postings.has(noun)) : [];
+    index.language === 'it' ? listBaseNouns(word).filter((noun) => index.termWords.has(noun)) : [];
   if (baseNouns.length > 0) return baseNouns.map((text) => ({ text, isUncertain: true }));
   // The catalogue may have only the other grammatical number of the misspelt word.
   return listNounForms(word, index.language)
@@ -92,14 +100,17 @@ export function joinCompounds({ tokens, language }: Query, index: SearchIndex): 
 }
 
 /**
- * Returns the query with "oggetto" for a head that is only a shape ("barra di ferro") or is
- * unknown, so that the rest of the query decides.
+ * Returns the query with "oggetto" for its head, so that the material decides. That is certain
+ * only if the head is a mere shape: "barra di ferro".
  */
 export function generalizeHead(query: Query): Correction[] {
   const { words, language } = query;
   const head = words.find((word) => word.isHead && word.role === 'noun');
   if (!head || words.length === 1) return [];
   const isShape = head.nounClass === 'shape';
-  if (!isShape && (head.isKnown || !words.some((word) => word.qualifier))) return [];
+  const hasDecisiveQualifier = words.some(
+    ({ qualifier }) => qualifier?.group === 'material' || qualifier?.group === 'power',
+  );
+  if (!isShape && (head.nounClass || !hasDecisiveQualifier)) return [];
   return [{ text: replaceToken(query, head.text, GENERIC_NOUN[language]), isUncertain: !isShape }];
 }

@@ -2,10 +2,12 @@ import type { Catalogue } from '@dove-va/content/src/bundle-schema';
 import type { CatalogueItem } from '@dove-va/content/src/items/item-schema';
 import type { StreamId } from '@dove-va/content/src/streams/stream-id';
 import type { Language } from '@dove-va/contract/src/language';
+import { normalizeText } from '@dove-va/contract/src/normalize-text';
 import { Tier, type Match } from './match';
 import { matchQuery } from './match-query';
 import { buildCodeTable, parsePackagingCode, type CodeReading } from './packaging-code';
 import { buildSearchIndex } from './search-index';
+import { getCaseStreamId } from './term';
 
 export const MAX_QUERY_LENGTH = 200;
 export const MAX_RESULT_COUNT = 50;
@@ -26,7 +28,7 @@ export interface SearchEngine {
 
 /** Returns the stream of the selected case, or else of the item's first case. */
 export function getResultStreamId({ item, caseIndex }: SearchResult): StreamId {
-  return (item.cases[caseIndex ?? 0] ?? item.cases[0]).streamId;
+  return getCaseStreamId(item, caseIndex);
 }
 
 function toResult({ term, caseIndex, isApproximate }: Match): SearchResult {
@@ -64,15 +66,16 @@ export function createSearchEngine(catalogue: Catalogue): SearchEngine {
       .flatMap(({ itemId }) => itemsById.get(itemId) ?? [])
       .map((item) => ({ item, caseIndex: null, isApproximate: isContradictory }));
     const matches = findMatches(query, language);
-    // "PS5" is a console before it is a wrong code.
-    const termResults = matches.filter(({ tier }) => tier <= Tier.oneEdit).map(toResult);
-    if (isContradictory) return [...termResults, ...codeResults];
-    if (!remainder)
-      return [...codeResults, ...matches.filter((match) => !match.isApproximate).map(toResult)];
+    // "PS5" is a console before it is a code.
+    const termResults = matches
+      .filter(({ term }) => term.text === normalizeText(query))
+      .map(toResult);
+    const textResults = matches.filter(({ tier }) => tier <= Tier.substring).map(toResult);
+    if (isContradictory || !remainder) return [...termResults, ...codeResults, ...textResults];
 
     // The named thing decides before its material: a toy marked PP 5 is not packaging.
     const thingMatches = findMatches(`${remainder} (${codes[0]?.material[language]})`, language);
-    return [...termResults, ...thingMatches.map(toResult), ...codeResults];
+    return [...textResults, ...thingMatches.map(toResult), ...codeResults];
   }
 
   return {

@@ -14,7 +14,7 @@ const GROUP_WEIGHTS: Record<Qualifier['group'], number> = {
   origin: 4,
   soil: 3,
   condition: 3,
-  size: 3,
+  size: 4,
 };
 const CONDITION_NOUN_WEIGHT = 8;
 const TERM_CASE_WEIGHT = 2;
@@ -91,7 +91,7 @@ export function selectCase(
     for (const word of evidence) {
       const weight = weighWord(word, condition);
       caseWeight += weight;
-      if (weight > 0) caseWords.push(word);
+      if (weight > 0 && (condition.isDeclared || !word.qualifier)) caseWords.push(word);
     }
     if (caseWeight > bestWeight) {
       bestWeight = caseWeight;

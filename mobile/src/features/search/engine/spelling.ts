@@ -1,4 +1,4 @@
-import { findLines, LINE_BREAK, type LineList } from './line-list';
+import { findLines, LINE_END, LINE_START, type LineList } from './line-list';
 
 const MIN_CORRECTED_LENGTH = 4;
 
@@ -44,8 +44,8 @@ export function findCorrections(list: LineList, text: string): Correction[] {
   if (text.length < MIN_CORRECTED_LENGTH) return [];
   // One edit leaves intact either the text before the middle character or the text after it.
   const middle = Math.floor(text.length / 2);
-  const candidates = findLines(list, LINE_BREAK + text.slice(0, middle)).concat(
-    findLines(list, text.slice(middle + 1) + LINE_BREAK),
+  const candidates = findLines(list, LINE_START + text.slice(0, middle)).concat(
+    findLines(list, text.slice(middle + 1) + LINE_END),
   );
   const corrections = new Map<string, Correction>();
   for (const candidate of candidates) {

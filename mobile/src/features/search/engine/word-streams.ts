@@ -1,6 +1,6 @@
 import type { StreamId } from '@dove-va/content/src/streams/stream-id';
 import { findNumberForms } from './inflections';
-import type { LanguageIndex } from './search-index';
+import { findTerm, findTermsWithWord, type LanguageIndex } from './search-index';
 
 const DANGEROUS_STREAMS = new Set<StreamId>([
   'hazardous',
@@ -16,20 +16,17 @@ export function isDangerousStream(streamId: StreamId): boolean {
 }
 
 /** Returns the stream of the item that `word` names by itself, if there is one. */
-export function findOwnStream(
-  word: string,
-  { language, termsByText }: LanguageIndex,
-): StreamId | undefined {
-  const [text = ''] = findNumberForms(word, language, termsByText);
-  return termsByText.get(text)?.streamId;
+export function findOwnStream(word: string, index: LanguageIndex): StreamId | undefined {
+  const [text = ''] = findNumberForms(word, index.language, index.termSources);
+  return findTerm(text, index)?.streamId;
 }
 
 /** Returns true if `word` names a dangerous item, or else often occurs in the terms of one. */
 export function isDangerousWord(word: string, index: LanguageIndex): boolean {
   const ownStreamId = findOwnStream(word, index);
   if (ownStreamId) return isDangerousStream(ownStreamId);
-  const terms = findNumberForms(word, index.language, index.postings).flatMap(
-    (form) => index.postings.get(form) ?? [],
+  const terms = findNumberForms(word, index.language, index.termWords).flatMap((form) =>
+    findTermsWithWord(form, index),
   );
   const dangerousCount = terms.filter((term) => isDangerousStream(term.streamId)).length;
   return dangerousCount > 0 && dangerousCount >= terms.length * MIN_DANGEROUS_TERM_SHARE;
