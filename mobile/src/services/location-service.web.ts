@@ -2,7 +2,7 @@ import type { LocationService } from './location-service';
 
 /** Includes the permission prompt, which a browser leaves open for as long as it is ignored. */
 const REQUEST_TIMEOUT_MS = 15_000;
-const POSITION_OPTIONS = { timeout: 10_000, maximumAge: 30_000 };
+const POSITION_TIMEOUT_MS = 10_000;
 
 /**
  * Uses the Geolocation API directly. On the web, expo-location throws without the Permissions API,
@@ -20,7 +20,7 @@ export const deviceLocationService: LocationService = {
         },
         (error) =>
           resolve({ status: error.code === error.PERMISSION_DENIED ? 'denied' : 'unavailable' }),
-        POSITION_OPTIONS,
+        { timeout: POSITION_TIMEOUT_MS, maximumAge: 0 },
       );
     }),
 };

@@ -81,59 +81,62 @@ export function MapCanvas({
     if (layout.width > 0) setSize(layout);
   }
 
-  if (failure === 'webgl') return <MapNotice failure={failure} onRetry={onRetry} />;
+  const notice = failure && <MapNotice failure={failure} onRetry={onRetry} />;
+  if (failure === 'webgl') return notice;
   return (
-    <View onLayout={handleLayout} style={styles.canvas}>
-      <MapView
-        ref={cameraRef}
-        label={messages.label}
-        mapStyle={basemap.getStyle(isDark ? 'dark' : 'light')}
-        layers={createOverlayLayers(colours)}
-        sourceId={OVERLAY_SOURCE_ID}
-        features={createOverlayFeatures(content)}
-        initialViewport={{ bounds, padding: VIEWPORT_PADDING }}
-        isInteractive={isInteractive}
-        onTap={(features, position) =>
-          onSelectPin?.(findTappedPinId(content.pins, features, position))
-        }
-        onLoad={() => setIsLoaded(true)}
-        onFailure={setReportedFailure}
-      />
-      {failure && <MapNotice failure={failure} onRetry={onRetry} />}
-      {!failure && !isLoaded && (
-        <View style={styles.spinner}>
-          <Spinner label={messages.loading} />
+    <>
+      {notice}
+      <View onLayout={handleLayout} style={styles.canvas}>
+        <MapView
+          ref={cameraRef}
+          label={messages.label}
+          mapStyle={basemap.getStyle(isDark ? 'dark' : 'light')}
+          layers={createOverlayLayers(colours)}
+          sourceId={OVERLAY_SOURCE_ID}
+          features={createOverlayFeatures(content)}
+          initialViewport={{ bounds, padding: VIEWPORT_PADDING }}
+          isInteractive={isInteractive}
+          onTap={(features, position) =>
+            onSelectPin?.(findTappedPinId(content.pins, features, position))
+          }
+          onLoad={() => setIsLoaded(true)}
+          onFailure={setReportedFailure}
+        />
+        {!failure && !isLoaded && (
+          <View style={styles.spinner}>
+            <Spinner label={messages.loading} />
+          </View>
+        )}
+        <View style={styles.buttons}>
+          <ListCard>
+            {action}
+            {isInteractive && (
+              <IconButton
+                label={messages.zoomIn}
+                icon={Plus}
+                onPress={() => cameraRef.current?.changeZoom(1)}
+              />
+            )}
+            {isInteractive && (
+              <IconButton
+                label={messages.zoomOut}
+                icon={Minus}
+                onPress={() => cameraRef.current?.changeZoom(-1)}
+              />
+            )}
+          </ListCard>
         </View>
-      )}
-      <View style={styles.buttons}>
-        <ListCard>
-          {action}
-          {isInteractive && (
-            <IconButton
-              label={messages.zoomIn}
-              icon={Plus}
-              onPress={() => cameraRef.current?.changeZoom(1)}
-            />
-          )}
-          {isInteractive && (
-            <IconButton
-              label={messages.zoomOut}
-              icon={Minus}
-              onPress={() => cameraRef.current?.changeZoom(-1)}
-            />
-          )}
-        </ListCard>
+        <View style={styles.footer}>
+          {children && <View style={styles.callout}>{children}</View>}
+          <MapAttribution />
+        </View>
       </View>
-      <View style={styles.footer}>
-        {children && <View style={styles.callout}>{children}</View>}
-        <MapAttribution />
-      </View>
-    </View>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  canvas: { flexGrow: 1 },
+  canvas: { flexGrow: 1, minHeight: 160 },
   spinner: { position: 'absolute', inset: 0, justifyContent: 'center', pointerEvents: 'none' },
   buttons: { alignSelf: 'flex-end', margin: spacing.sm },
   footer: { position: 'absolute', left: 0, right: 0, bottom: 0, pointerEvents: 'box-none' },

@@ -4,7 +4,7 @@ import type { Colours } from '../../ui/theme';
 export const OVERLAY_SOURCE_ID = 'overlay';
 
 /** The blue that phone maps use for "you are here". */
-export const ORIGIN_COLOUR = '#1A73E8';
+const ORIGIN_COLOUR = '#1A73E8';
 
 /** Returns the layers that both map libraries draw above the basemap, from bottom to top. */
 export function createOverlayLayers(colours: Colours) {
@@ -75,7 +75,7 @@ export function createOverlayLayers(colours: Colours) {
         'text-field': ['get', 'label'],
         'text-font': ['Noto Sans Regular'],
         'text-size': 14,
-        'text-padding': 3,
+        'text-padding': 5,
       },
       paint: {
         'text-color': colours.background,

@@ -6,8 +6,8 @@ import { isClosedOnArrival, type OpeningStatus } from '../hours/opening-status';
 import { detailMessages } from './detail-messages';
 import type { RouteState } from './use-route';
 
-/** Assumed progress along the straight line, in metres a second, when there is no route. */
-const FALLBACK_SPEEDS: Record<TravelMode, number> = { walk: 1, drive: 5 };
+/** Metres a second along the straight line. They allow for traffic, which routes leave out. */
+const CAUTIOUS_SPEEDS: Record<TravelMode, number> = { walk: 1, drive: 5 };
 
 interface ArrivalWarningProps {
   status: OpeningStatus;
@@ -26,9 +26,16 @@ export function ArrivalWarning({
 }: ArrivalWarningProps) {
   const messages = useMessages(detailMessages);
   if (status.type !== 'open' || !status.closesAt || routeState.status === 'loading') return null;
-  const hasRoute = routeState.status === 'ready';
-  const durationS = hasRoute ? routeState.route.durationS : straightLineM / FALLBACK_SPEEDS[mode];
-  if (!isClosedOnArrival(status.closesAt, now, durationS)) return null;
-  const formatWarning = hasRoute ? messages.closesBeforeArrival : messages.mayCloseBeforeArrival;
-  return <Banner tone="warning" message={formatWarning(formatMinute(status.closesAt.minute))} />;
+  const { closesAt } = status;
+  const closingTime = formatMinute(closesAt.minute);
+  if (
+    routeState.status === 'ready' &&
+    isClosedOnArrival(closesAt, now, routeState.route.durationS)
+  ) {
+    return <Banner tone="warning" message={messages.closesBeforeArrival(closingTime)} />;
+  }
+  if (isClosedOnArrival(closesAt, now, straightLineM / CAUTIOUS_SPEEDS[mode])) {
+    return <Banner tone="warning" message={messages.mayCloseBeforeArrival(closingTime)} />;
+  }
+  return null;
 }

@@ -7,7 +7,7 @@ import { useMessages } from '../../../i18n/language-context';
 import { KEYBOARD_SCROLL_PROPS, Screen, screenStyles } from '../../../navigation/screen';
 import { Icon } from '../../../ui/icon';
 import { Text } from '../../../ui/text';
-import { spacing, useIsWideLayout } from '../../../ui/theme';
+import { MIN_TOUCH_SIZE, spacing, useIsWideLayout } from '../../../ui/theme';
 import { Touchable } from '../../../ui/touchable';
 import { SplitLayout } from '../../map/split-layout';
 import { FinderControls } from './finder-controls';
@@ -16,6 +16,7 @@ import { PointList } from './point-list';
 import { PointsMap } from './points-map';
 import { StreamFilter } from './stream-filter';
 import { useFinder } from './use-finder';
+import { useResetStackOnFocus } from './use-reset-stack-on-focus';
 
 /** The toggle shares the header's single line with the title. */
 const TOGGLE_MAX_FONT_SCALE = 1.2;
@@ -24,7 +25,9 @@ function MapToggle({ isMapShown, onPress }: { isMapShown: boolean; onPress: () =
   const messages = useMessages(listMessages);
   return (
     <Touchable role="button" onPress={onPress} style={styles.toggle}>
-      <Icon glyph={isMapShown ? List : MapIcon} colour="accent" />
+      <View style={styles.toggleIcon}>
+        <Icon glyph={isMapShown ? List : MapIcon} colour="accent" />
+      </View>
       <Text variant="bodyStrong" colour="accent" maxFontSizeMultiplier={TOGGLE_MAX_FONT_SCALE}>
         {isMapShown ? messages.showList : messages.showMap}
       </Text>
@@ -33,6 +36,7 @@ function MapToggle({ isMapShown, onPress }: { isMapShown: boolean; onPress: () =
 }
 
 export function CentresScreen() {
+  useResetStackOnFocus();
   const finder = useFinder();
   const { centresTab } = useMessages(commonMessages);
   const isWide = useIsWideLayout();
@@ -67,6 +71,17 @@ export function CentresScreen() {
 }
 
 const styles = StyleSheet.create({
-  toggle: { flexDirection: 'row', alignItems: 'center', gap: 6, paddingHorizontal: spacing.sm },
+  // A label that does not fit wraps out of view and leaves the icon.
+  toggle: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    flexShrink: 1,
+    alignItems: 'center',
+    gap: 6,
+    height: MIN_TOUCH_SIZE,
+    overflow: 'hidden',
+    paddingHorizontal: spacing.sm,
+  },
+  toggleIcon: { height: MIN_TOUCH_SIZE, justifyContent: 'center' },
   mapControls: { flexGrow: 0, maxHeight: '50%' },
 });

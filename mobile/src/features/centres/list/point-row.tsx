@@ -67,7 +67,9 @@ export function PointRow({
             {subtitle}
           </Text>
         )}
-        {hours && <HoursLine {...hours} />}
+        {hours && (point.openingHours !== null || point.kind === 'centre') && (
+          <HoursLine {...hours} />
+        )}
       </View>
     </Touchable>
   );

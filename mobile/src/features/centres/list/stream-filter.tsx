@@ -25,10 +25,12 @@ export function StreamFilter({ value, onChange }: StreamFilterProps) {
   const [viewportWidth, setViewportWidth] = useState(0);
   const [rightEdges, setRightEdges] = useState<Partial<Record<PointStream, number>>>({});
 
-  const scrollOffset = Math.max(0, (rightEdges[value] ?? 0) + SCROLL_MARGIN - viewportWidth);
+  const selectedRightEdge = rightEdges[value];
   useEffect(() => {
-    scrollRef.current?.scrollTo({ x: scrollOffset, animated: true });
-  }, [scrollOffset, value]);
+    if (!selectedRightEdge || viewportWidth === 0) return;
+    const x = Math.max(0, selectedRightEdge + SCROLL_MARGIN - viewportWidth);
+    scrollRef.current?.scrollTo({ x });
+  }, [selectedRightEdge, viewportWidth]);
 
   const chips = (
     <View

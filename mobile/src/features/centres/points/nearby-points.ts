@@ -5,7 +5,7 @@ import type { FinderPoint } from './finder-point';
 
 export const SEARCH_RADIUS_M = 10_000;
 export const WIDE_SEARCH_RADIUS_M = 25_000;
-export const MAX_LISTED_POINTS = 20;
+const MAX_LISTED_POINTS = 20;
 
 export interface ListedPoint {
   point: FinderPoint;

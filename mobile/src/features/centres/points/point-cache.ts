@@ -8,7 +8,7 @@ import type { StoreDefinition } from '../../../storage/store-registry';
 import { chooseSearchRadiusM } from './nearby-points';
 
 const MAX_AGE_MS = 7 * 24 * 3_600_000;
-export const MAX_AREAS_PER_STREAM = 3;
+const MAX_AREAS_PER_STREAM = 3;
 /** About 500 kB of JSON. Android cannot read an AsyncStorage value over 2 MB. */
 export const MAX_CACHED_POINTS = 2_500;
 /** An area centred farther than this from the origin could lack the points nearest to it. */
