@@ -193,21 +193,7 @@ large:
   opposite: small
   excludedStreams: [residual]
   words:
-    it:
-      [
-        grande,
-        grosso,
-        ingombrante,
-        voluminoso,
-        sonoro,
-        riscaldato,
-        motorizzato,
-        con luce,
-        con luci,
-        con musica,
-        con suoni,
-        gigante,
-      ]
+    it: [grande, grosso, ingombrante, voluminoso, gigante]
     en: [large, big, oversized, giant]
 many:
   group: size
@@ -249,6 +235,13 @@ electric:
         digitale,
         ricaricabile,
         luminoso,
+        sonoro,
+        riscaldato,
+        motorizzato,
+        con luce,
+        con luci,
+        con musica,
+        con suoni,
         led,
         usb,
         smart,

@@ -5,8 +5,8 @@ synonyms:
   it: [sbloccante]
   en: [penetrating oil]
 keywords:
-  it: [Svitol, WD-40, pulitore per contatti]
-  en: [WD-40, contact cleaner, silicone spray]
+  it: [Svitol, WD-40, pulitore per contatti, WD40]
+  en: [WD-40, contact cleaner, silicone spray, WD40]
 frequency: 1
 cases:
   - when:

@@ -51,6 +51,7 @@ test('suggests both readings of a contradictory code', () => {
 
 test.each([
   ['a term that looks like a code', 'PS5', 'games-console'],
+  ['such a term in a longer query', 'PS5 rotta', 'games-console'],
   ['a voltage', 'pila 3 V', 'battery'],
   ['the thing that bears the code', 'giocattolo PP 5', 'toy'],
   ['dangerous contents', 'flacone di acido HDPE 2', 'acid'],

@@ -25,6 +25,7 @@ describe('everyday queries', () => {
     ['spazzolino elettrico', 'electric-toothbrush', 'electricals'],
     ['bomboletta piena', 'aerosol-can', 'hazardous'],
     ['giocattolo senza pile', 'toy', 'residual'],
+    ['biglietto di auguri con musica', 'greeting-card', 'electricals'],
     ['scatola delle medicine', 'medicine-box', 'paper'],
     ['blister con pastiglie', 'medicine-blister', 'medicines'],
     ['tappo del detersivo', 'cap', 'plastic-metal'],

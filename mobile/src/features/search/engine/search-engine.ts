@@ -71,7 +71,8 @@ export function createSearchEngine(catalogue: Catalogue): SearchEngine {
       .filter(({ term }) => term.text === normalizeText(query))
       .map(toResult);
     const textResults = matches.filter(({ tier }) => tier <= Tier.substring).map(toResult);
-    if (isContradictory || !remainder) return [...termResults, ...codeResults, ...textResults];
+    if (isContradictory && remainder) return [...matches.map(toResult), ...codeResults];
+    if (!remainder) return [...termResults, ...codeResults, ...textResults];
 
     // The named thing decides before its material: a toy marked PP 5 is not packaging.
     const thingMatches = findMatches(`${remainder} (${codes[0]?.material[language]})`, language);

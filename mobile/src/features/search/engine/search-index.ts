@@ -8,6 +8,7 @@ import type { CaseCondition } from './select-case';
 import { parseTerm, type Term, type TermSource } from './term';
 
 const FREQUENCIES_DESCENDING = [3, 2, 1];
+const NOT_LETTER_OR_SPACE = /[^a-z ]/;
 
 /** The caches fill on demand, so that the first search parses only the terms that it meets. */
 export interface LanguageIndex {
@@ -26,10 +27,17 @@ export interface LanguageIndex {
   conditionCache: Map<CatalogueCase, CaseCondition>;
 }
 
+/** Equals `normalizeText` for trimmed text, and is faster on the many terms of plain letters. */
+function normalizeTerm(text: string): string {
+  const lowercaseText = text.toLowerCase();
+  const isPlain = !NOT_LETTER_OR_SPACE.test(lowercaseText) && !text.includes('  ');
+  return isPlain ? lowercaseText : normalizeText(text);
+}
+
 function collectTermSources(items: CatalogueItem[], language: Language): Map<string, TermSource> {
   const sources = new Map<string, TermSource>();
   function addTerms(texts: string[], source: TermSource): void {
-    texts.forEach((text) => sources.set(normalizeText(text), source));
+    texts.forEach((text) => sources.set(normalizeTerm(text), source));
   }
 
   for (const frequency of FREQUENCIES_DESCENDING) {
