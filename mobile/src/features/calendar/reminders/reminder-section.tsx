@@ -1,5 +1,5 @@
 import { formatClockTime } from '@dove-va/content/src/calendar/schedule-time';
-import { StyleSheet, Switch, View } from 'react-native';
+import { Platform, StyleSheet, Switch, View } from 'react-native';
 import { useMessages } from '../../../i18n/language-context';
 import { useServices } from '../../../services/services-context';
 import { useStoredState } from '../../../storage/use-stored-state';
@@ -73,6 +73,7 @@ function NotificationSwitch({ service }: { service: ReminderService }) {
           aria-label={messages.notify}
           hitSlop={spacing.md}
           trackColor={{ true: colours.accent, false: colours.borderStrong }}
+          thumbColor={Platform.select({ android: colours.text })}
           value={hasReminders}
           onValueChange={toggleReminders}
         />

@@ -1,6 +1,6 @@
 import { WEEKDAYS } from '@dove-va/content/src/calendar/schedule-time';
 import type { StreamId } from '@dove-va/content/src/streams/stream-id';
-import type { LucideIcon } from 'lucide-react-native';
+import Truck from 'lucide-react-native/icons/truck';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useLocale } from '../../../i18n/language-context';
 import { useNow } from '../../../services/use-now';
@@ -13,16 +13,21 @@ import { formatWeekday } from '../calendar-text';
 /** The window width that seven columns need for each character of a weekday's name. */
 const WIDTH_PER_CHARACTER = 105;
 
-/** Hidden from screen readers: each row speaks its own days. */
-export function WeekdayHeader() {
+function useCellLabelFormatter() {
   const locale = useLocale();
-  const colours = useColours();
   const { width, fontScale } = useWindowDimensions();
-  const today = toRomeTime(useNow()).weekday;
   const doShortNamesFit = WEEKDAYS.every(
     (weekday) =>
       formatWeekday(weekday, locale, 'short').length * WIDTH_PER_CHARACTER * fontScale <= width,
   );
+  return (weekday: number) => formatWeekday(weekday, locale, doShortNamesFit ? 'short' : 'narrow');
+}
+
+/** Hidden from screen readers: each row speaks its own days. */
+export function WeekdayHeader() {
+  const colours = useColours();
+  const formatCellLabel = useCellLabelFormatter();
+  const today = toRomeTime(useNow()).weekday;
   return (
     <View aria-hidden style={[styles.cells, styles.header]}>
       {WEEKDAYS.map((weekday) => (
@@ -31,7 +36,7 @@ export function WeekdayHeader() {
           style={[styles.cell, weekday === today && { backgroundColor: colours.text }]}
         >
           <Text variant="captionStrong" colour={weekday === today ? 'background' : 'textMuted'}>
-            {formatWeekday(weekday, locale, doShortNamesFit ? 'short' : 'narrow')}
+            {formatCellLabel(weekday)}
           </Text>
         </View>
       ))}
@@ -42,18 +47,25 @@ export function WeekdayHeader() {
 interface DayCellsProps {
   streamId: StreamId;
   weekdays: number[];
-  mark: LucideIcon;
+  isEmptying: boolean;
 }
 
-export function DayCells({ streamId, weekdays, mark: Mark }: DayCellsProps) {
+export function DayCells({ streamId, weekdays, isEmptying }: DayCellsProps) {
   const { backgroundColor, color } = useStreamAppearance(streamId);
+  const formatCellLabel = useCellLabelFormatter();
   const { background } = useColours();
   return (
     <View style={styles.cells}>
       {WEEKDAYS.map((weekday) =>
         weekdays.includes(weekday) ? (
           <View key={weekday} style={[styles.cell, { backgroundColor }]}>
-            <Mark aria-hidden color={color} size={18} strokeWidth={2.5} />
+            {isEmptying ? (
+              <Truck aria-hidden color={color} size={18} />
+            ) : (
+              <Text variant="captionStrong" style={{ color }}>
+                {formatCellLabel(weekday)}
+              </Text>
+            )}
           </View>
         ) : (
           <View key={weekday} style={[styles.cell, { backgroundColor: background }]} />

@@ -1,8 +1,6 @@
 import type { ScheduleEntry } from '@dove-va/content/src/calendar/calendar-schema';
 import { listPutOutWeekdays } from '@dove-va/content/src/calendar/schedule-time';
 import type { StreamId } from '@dove-va/content/src/streams/stream-id';
-import Check from 'lucide-react-native/icons/check';
-import Truck from 'lucide-react-native/icons/truck';
 import { StyleSheet, View } from 'react-native';
 import { useLanguage, useLocale, useMessages } from '../../../i18n/language-context';
 import { openPath } from '../../../navigation/open-path';
@@ -38,7 +36,7 @@ function EntryRow({ entry, isEmptying }: { entry: ScheduleEntry; isEmptying: boo
         {isEmptying ? messages.emptied(formatTimeRange(entry)) : putOutText}
       </RowTitle>
       <View accessible role="img" aria-label={weekdayNames.join(', ')}>
-        <DayCells streamId={entry.streamId} weekdays={weekdays} mark={isEmptying ? Truck : Check} />
+        <DayCells streamId={entry.streamId} weekdays={weekdays} isEmptying={isEmptying} />
       </View>
     </View>
   );
