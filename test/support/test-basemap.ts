@@ -37,6 +37,7 @@ export async function startTestBasemap() {
       'content-type': 'application/x-protobuf',
       'content-encoding': 'gzip',
     });
+    // @ts-expect-error @types/vt-pbf declares a layer as a tile index, but the library takes a tile.
     return response.end(gzipSync(fromGeojsonVt(layers, { version: 2 })));
   });
   return { tileJsonUrl: `${server.url}/tiles.json`, requestedPaths, stop: server.stop };
