@@ -77,7 +77,7 @@ export function matchText(
     if (tier <= Tier.substring) confidentItemIds.add(term.item.id);
   }
 
-  const indexes = orderIndexes(index, language);
+  const indexes = orderIndexes(index, language).filter(({ termList }) => termList.includes(text));
   for (const languageIndex of indexes) addMatch(text, languageIndex);
   for (const fragment of [LINE_START + text, ` ${text}`, text]) {
     for (const languageIndex of indexes) {
