@@ -14,13 +14,13 @@ export interface PreparedBody {
   contentType: string;
   identity: Buffer;
   gzip: Buffer;
-  /** The quoted hash. It is sent as a weak ETag, because both encodings share it. */
-  opaqueTag: string;
+  /** Weak, because both encodings share it. */
+  etag: string;
 }
 
 export async function prepareBody(contentType: string, identity: Buffer): Promise<PreparedBody> {
-  const opaqueTag = `"${hash('sha256', identity, 'base64url')}"`;
-  return { contentType, identity, gzip: await compressWithGzip(identity), opaqueTag };
+  const etag = `W/"${hash('sha256', identity, 'base64url')}"`;
+  return { contentType, identity, gzip: await compressWithGzip(identity), etag };
 }
 
 export function prepareJsonBody(value: unknown): Promise<PreparedBody> {
@@ -35,11 +35,12 @@ export function acceptsGzip(request: FastifyRequest): boolean {
 export function sendPreparedBody(reply: FastifyReply, body: PreparedBody, cacheControl: string) {
   reply.headers({
     'cache-control': cacheControl,
-    etag: `W/${body.opaqueTag}`,
+    etag: body.etag,
     vary: 'accept-encoding',
   });
   const { request } = reply;
-  if (request.headers['if-none-match']?.includes(body.opaqueTag)) return reply.code(304).send();
+  const opaqueTag = body.etag.slice('W/'.length);
+  if (request.headers['if-none-match']?.includes(opaqueTag)) return reply.code(304).send();
   reply.type(body.contentType);
   if (!acceptsGzip(request)) return reply.send(body.identity);
   return reply.header('content-encoding', 'gzip').send(body.gzip);
