@@ -1,19 +1,17 @@
 import { useFocusEffect, useNavigation } from 'expo-router';
 import { CommonActions } from 'expo-router/react-navigation';
 import { useCallback } from 'react';
-import { Platform } from 'react-native';
 
 /**
  * Makes the calling screen the only one of its stack. A link from another tab pushes a second list
- * above an open detail page, and Back would then lead through the old pages. A browser's Back
- * follows its own history, from which a reset would drop the linking page.
+ * above an open detail page, and Back would then lead through the old pages.
  */
 export function useResetStackOnFocus(): void {
   const navigation = useNavigation();
   useFocusEffect(
     useCallback(() => {
       const state = navigation.getState();
-      if (Platform.OS === 'web' || !state || state.routes.length === 1) return;
+      if (!state || state.routes.length === 1) return;
       navigation.dispatch(
         CommonActions.reset({ ...state, index: 0, routes: state.routes.slice(-1) }),
       );
