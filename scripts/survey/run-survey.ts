@@ -66,5 +66,5 @@ export async function runSurvey(samples: AddressSample[], options: SurveyOptions
     );
   }
   cache.clearReplies();
-  report('Review the changes, then raise the version in content/release.yaml to publish them');
+  report('Review the changes, then run npm run content:release to publish them');
 }

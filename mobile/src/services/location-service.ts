@@ -1,16 +1,14 @@
-import type { Coordinates } from '@dove-va/contract/src/coordinates';
 import * as Location from 'expo-location';
+import type { LocationService, PositionResult } from './location-service-type';
+
+export type { LocationService };
 
 const POSITION_TIMEOUT_MS = 10_000;
 
-export type PositionResult =
-  | { status: 'found'; position: Coordinates; accuracyM: number | null }
-  | { status: 'denied' }
-  | { status: 'unavailable' };
-
-export interface LocationService {
-  /** Asks for the permission if needed, then for one position. Never rejects. */
-  requestPosition(): Promise<PositionResult>;
+/** After a grant of approximate location, each further request makes Android ask for precise. */
+async function ensurePermission(): Promise<boolean> {
+  const { granted } = await Location.getForegroundPermissionsAsync();
+  return granted || (await Location.requestForegroundPermissionsAsync()).granted;
 }
 
 async function readPosition(): Promise<PositionResult> {
@@ -25,8 +23,7 @@ export const deviceLocationService: LocationService = {
   async requestPosition() {
     let timer: ReturnType<typeof setTimeout> | undefined;
     try {
-      const { granted } = await Location.requestForegroundPermissionsAsync();
-      if (!granted) return { status: 'denied' };
+      if (!(await ensurePermission())) return { status: 'denied' };
       const timeout = new Promise<PositionResult>((resolve) => {
         timer = setTimeout(() => resolve({ status: 'unavailable' }), POSITION_TIMEOUT_MS);
       });

@@ -1,4 +1,4 @@
-import type { LocationService } from './location-service';
+import type { LocationService } from './location-service-type';
 
 /** Includes the permission prompt, which a browser leaves open for as long as it is ignored. */
 const REQUEST_TIMEOUT_MS = 15_000;

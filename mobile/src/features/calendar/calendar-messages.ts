@@ -30,7 +30,7 @@ export const calendarMessages = defineMessages({
     centres: 'Collection centres',
     noCentre: 'We know of no AMA centre in this district.',
     findCentre: 'Find the nearest centre',
-    unconfirmedCentre: 'Not confirmed open',
+    reducedCentre: 'Reduced service',
   },
   it: {
     nextOut: 'Da mettere fuori',
@@ -67,6 +67,6 @@ export const calendarMessages = defineMessages({
     centres: 'Centri di raccolta',
     noCentre: 'Non ci risultano centri AMA in questo municipio.',
     findCentre: 'Trova il centro più vicino',
-    unconfirmedCentre: 'Apertura non confermata',
+    reducedCentre: 'Servizio ridotto',
   },
 });

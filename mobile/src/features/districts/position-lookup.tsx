@@ -2,6 +2,7 @@ import { useMutation, useQueryClient } from '@tanstack/react-query';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import { commonMessages } from '../../i18n/common-messages';
 import { useMessages } from '../../i18n/language-context';
+import { isApproximatePosition } from '../../services/location-service-type';
 import { useServices } from '../../services/services-context';
 import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
@@ -11,8 +12,6 @@ import { districtMessages } from './district-messages';
 import { DistrictResults } from './district-results';
 import type { DistrictChoiceProps } from './district-row';
 import { findDistrictAt } from './find-district-at';
-
-const MAX_EXACT_ACCURACY_M = 500;
 
 type PositionMatch =
   | { status: 'found'; districtId: number; isApproximate: boolean }
@@ -39,7 +38,7 @@ export function PositionLookup({ onChoose }: DistrictChoiceProps) {
       if (!boundaries) return { status: 'no-boundaries' };
       const districtId = findDistrictAt(boundaries, location.position);
       if (districtId === null) return { status: 'outside' };
-      const isApproximate = (location.accuracyM ?? 0) > MAX_EXACT_ACCURACY_M;
+      const isApproximate = isApproximatePosition(location);
       return { status: 'found', districtId, isApproximate };
     },
   });

@@ -2,10 +2,10 @@ import { StyleSheet, View } from 'react-native';
 import { commonMessages } from '../../i18n/common-messages';
 import { useMessages } from '../../i18n/language-context';
 import { Banner } from '../../ui/banner';
+import { TextButton } from '../../ui/text-button';
 import { spacing } from '../../ui/theme';
 import { mapMessages } from './map-messages';
 import type { MapFailure } from './map-view-props';
-import { TextButton } from './text-button';
 
 interface MapNoticeProps {
   failure: MapFailure | 'expo-go';

@@ -46,7 +46,8 @@ export function MapView({ ref, isInteractive, onTap, onFailure, ...props }: MapV
   return (
     <MapLibreMap
       ref={mapRef}
-      aria-label={props.label}
+      // The props reach the native view unchanged, and it does not know `aria-label`.
+      accessibilityLabel={props.label}
       mapStyle={props.mapStyle as MapProps['mapStyle']}
       style={StyleSheet.absoluteFill}
       // Android's default surface view ignores rounded corners and lags behind a scrolling parent.
@@ -55,6 +56,8 @@ export function MapView({ ref, isInteractive, onTap, onFailure, ...props }: MapV
       logo={false}
       dragPan={isInteractive}
       touchZoom={isInteractive}
+      doubleTapZoom={isInteractive}
+      doubleTapHoldZoom={isInteractive}
       touchRotate={false}
       touchPitch={false}
       onPress={({

@@ -6,7 +6,10 @@ export const OVERLAY_SOURCE_ID = 'overlay';
 /** The blue that phone maps use for "you are here". */
 const ORIGIN_COLOUR = '#1A73E8';
 
-/** Returns the layers that both map libraries draw above the basemap, from bottom to top. */
+/**
+ * Returns the layers that both map libraries draw above the basemap, from bottom to top. iOS converts
+ * each expression to an NSExpression, so a `case` has one condition and a `-` has two operands.
+ */
 export function createOverlayLayers(colours: Colours) {
   const source = OVERLAY_SOURCE_ID;
   return [
@@ -50,9 +53,14 @@ export function createOverlayLayers(colours: Colours) {
       type: 'circle',
       source,
       filter: ['==', ['get', 'role'], 'pin'],
-      layout: { 'circle-sort-key': ['-', ['get', 'rank']] },
+      layout: { 'circle-sort-key': ['-', 0, ['get', 'rank']] },
       paint: {
-        'circle-radius': ['case', ['==', ['get', 'label'], ''], 12, ['get', 'isSelected'], 18, 14],
+        'circle-radius': [
+          'case',
+          ['==', ['get', 'label'], ''],
+          12,
+          ['case', ['get', 'isSelected'], 18, 14],
+        ],
         'circle-color': ['case', ['get', 'isSelected'], colours.accent, colours.text],
         'circle-stroke-color': colours.surface,
         'circle-stroke-width': 2,

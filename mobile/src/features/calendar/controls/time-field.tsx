@@ -1,5 +1,6 @@
 import { formatClockTime, parseClockTime } from '@dove-va/content/src/calendar/schedule-time';
-import { lazy, Suspense, useState } from 'react';
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { useState } from 'react';
 import { Modal, Platform, StyleSheet, View } from 'react-native';
 import { commonMessages } from '../../../i18n/common-messages';
 import { defineMessages } from '../../../i18n/define-messages';
@@ -10,9 +11,6 @@ import { Heading, Text } from '../../../ui/text';
 import { useColours } from '../../../ui/theme';
 import { Touchable } from '../../../ui/touchable';
 import { timeFieldStyles, type TimeFieldProps } from './time-field-props';
-
-const loadPicker = () => import('@react-native-community/datetimepicker');
-const DateTimePicker = lazy(loadPicker);
 
 /** Where the picker opens for an empty field. It becomes the value only when confirmed. */
 const INITIAL_PICKER_TIME = '12:00';
@@ -39,10 +37,9 @@ export function TimeField({ label, value, onChange }: TimeFieldProps) {
   const [wheelDate, setWheelDate] = useState<Date | null>(null);
   const text = value ?? messages.chooseTime;
 
-  async function openPicker() {
+  function openPicker() {
     const date = toPickerDate(value ?? INITIAL_PICKER_TIME);
     if (Platform.OS === 'ios') return setWheelDate(date);
-    const { DateTimePickerAndroid } = await loadPicker();
     DateTimePickerAndroid.open({
       mode: 'time',
       is24Hour: true,
@@ -83,16 +80,14 @@ export function TimeField({ label, value, onChange }: TimeFieldProps) {
           <View style={[styles.scrim, { backgroundColor: colours.scrim }]}>
             <Card style={styles.dialog}>
               <Heading>{label}</Heading>
-              <Suspense>
-                <DateTimePicker
-                  mode="time"
-                  display="spinner"
-                  locale={locale}
-                  value={wheelDate}
-                  onValueChange={(_event, pickedDate) => setWheelDate(pickedDate)}
-                  style={styles.wheel}
-                />
-              </Suspense>
+              <DateTimePicker
+                mode="time"
+                display="spinner"
+                locale={locale}
+                value={wheelDate}
+                onValueChange={(_event, pickedDate) => setWheelDate(pickedDate)}
+                style={styles.wheel}
+              />
               <View style={styles.actions}>
                 <Button variant="secondary" label={cancel} onPress={() => setWheelDate(null)} />
                 <Button label={messages.done} onPress={() => confirmWheel(wheelDate)} />

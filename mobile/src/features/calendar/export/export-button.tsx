@@ -1,5 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
+import { Platform } from 'react-native';
 import { defineMessages } from '../../../i18n/define-messages';
 import { useMessages } from '../../../i18n/language-context';
 import { useServices } from '../../../services/services-context';
@@ -15,12 +16,14 @@ const exportMessages = defineMessages({
   en: {
     label: 'Add to my calendar',
     hint: 'Open the file in your calendar app to get weekly events with alarms.',
-    failed: 'The file was not created. Try again.',
+    iosHint: 'Email the file to yourself and open it in Mail to get weekly events with alarms.',
+    failed: 'Not added. Check that you have a calendar app, then try again.',
   },
   it: {
     label: 'Aggiungi all’agenda',
     hint: 'Apri il file con la tua app calendario: avrai eventi settimanali con avviso.',
-    failed: 'Il file non è stato creato. Riprova.',
+    iosHint: 'Inviati il file per email e aprilo in Mail: avrai eventi settimanali con avviso.',
+    failed: 'Non aggiunto. Controlla di avere un’app calendario e riprova.',
   },
 });
 
@@ -44,7 +47,8 @@ export function ExportButton() {
       />
       {isError && <Banner tone="warning" message={messages.failed} />}
       <Text variant="caption" colour="textMuted">
-        {messages.hint}
+        {/* The iOS share sheet does not offer Apple's Calendar. */}
+        {Platform.OS === 'ios' ? messages.iosHint : messages.hint}
       </Text>
     </>
   );

@@ -1,5 +1,5 @@
 import { WEEKDAYS } from '@dove-va/content/src/calendar/schedule-time';
-import type { NotificationTriggerInput } from 'expo-notifications';
+import * as Notifications from 'expo-notifications';
 import { Linking, Platform } from 'react-native';
 import { ROME_ZONE } from '../../../time/rome-time';
 import type { Reminder } from './plan-reminders';
@@ -8,14 +8,9 @@ import { convertReminderToZone, toTriggerTime } from './trigger-time';
 
 const CHANNEL_ID = 'put-out-reminders';
 
-/** Importing expo-notifications has side effects, so it waits until the service is used. */
-function loadNotifications() {
-  return import('expo-notifications');
-}
-
 /** iOS repeats a trigger in a named time zone. Android repeats only in the device's zone. */
-async function createTrigger(reminder: Reminder, now: Date): Promise<NotificationTriggerInput> {
-  const { CALENDAR, WEEKLY } = (await loadNotifications()).SchedulableTriggerInputTypes;
+function createTrigger(reminder: Reminder, now: Date): Notifications.NotificationTriggerInput {
+  const { CALENDAR, WEEKLY } = Notifications.SchedulableTriggerInputTypes;
   if (Platform.OS === 'ios') {
     return { type: CALENDAR, repeats: true, timezone: ROME_ZONE, ...toTriggerTime(reminder) };
   }
@@ -24,7 +19,6 @@ async function createTrigger(reminder: Reminder, now: Date): Promise<Notificatio
 }
 
 async function configurePresentation(channelName: string): Promise<void> {
-  const Notifications = await loadNotifications();
   // Without a handler, a notification that fires while the app is open is dropped.
   Notifications.setNotificationHandler({
     handleNotification: async () => ({
@@ -43,18 +37,15 @@ async function configurePresentation(channelName: string): Promise<void> {
 export function createReminderService(): ReminderService | null {
   return {
     async hasPermission() {
-      const Notifications = await loadNotifications();
       return (await Notifications.getPermissionsAsync()).granted;
     },
     async requestPermission(title) {
-      const Notifications = await loadNotifications();
       // Android 13 and later show the prompt only once a channel exists.
       await configurePresentation(title);
       const ios = { allowAlert: true, allowSound: true };
       return (await Notifications.requestPermissionsAsync({ ios })).granted;
     },
     async replaceReminders(title, reminders, now) {
-      const Notifications = await loadNotifications();
       if (reminders.length > 0) await configurePresentation(title);
       for (const weekday of WEEKDAYS) {
         // Scheduling under an existing identifier replaces that notification.
@@ -64,7 +55,7 @@ export function createReminderService(): ReminderService | null {
           await Notifications.scheduleNotificationAsync({
             identifier,
             content: { title, body: reminder.body, sound: true },
-            trigger: await createTrigger(reminder, now),
+            trigger: createTrigger(reminder, now),
           });
         } else {
           await Notifications.cancelScheduledNotificationAsync(identifier);

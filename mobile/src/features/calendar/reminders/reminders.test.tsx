@@ -8,17 +8,6 @@ import { preferencesStore } from '../../preferences/preferences-store';
 import { calendarStore } from '../calendar-store';
 import { createReminderService } from './reminder-service';
 
-jest.mock('expo-notifications', () => ({
-  ...jest.requireActual('expo-notifications/build/Notifications.types'),
-  ...jest.requireActual('expo-notifications/build/NotificationChannelManager.types'),
-  cancelScheduledNotificationAsync: jest.fn(),
-  getPermissionsAsync: jest.fn(),
-  requestPermissionsAsync: jest.fn(),
-  scheduleNotificationAsync: jest.fn(),
-  setNotificationChannelAsync: jest.fn(),
-  setNotificationHandler: jest.fn(),
-}));
-
 const scheduledRequests = new Map();
 const appStateListeners = new Set();
 

@@ -1,7 +1,7 @@
+import { formatClockTime } from '@dove-va/content/src/calendar/schedule-time';
 import type { TravelMode } from '@dove-va/contract/src/travel-mode';
 import { useMessages } from '../../../i18n/language-context';
 import { Banner } from '../../../ui/banner';
-import { formatMinute } from '../hours/format-hours';
 import { isClosedOnArrival, type OpeningStatus } from '../hours/opening-status';
 import { detailMessages } from './detail-messages';
 import type { RouteState } from './use-route';
@@ -27,7 +27,7 @@ export function ArrivalWarning({
   const messages = useMessages(detailMessages);
   if (status.type !== 'open' || !status.closesAt || routeState.status === 'loading') return null;
   const { closesAt } = status;
-  const closingTime = formatMinute(closesAt.minute);
+  const closingTime = formatClockTime(closesAt.minute);
   if (
     routeState.status === 'ready' &&
     isClosedOnArrival(closesAt, now, routeState.route.durationS)

@@ -119,7 +119,7 @@ describe('Navigate', () => {
     const { services } = await renderCentre();
     await pressText('Walk');
     await pressText('Navigate');
-    const expected = { ios: /maps\.apple\.com.*dirflg=w/, android: /google\.com.*=walking/ };
+    const expected = { ios: /^maps:.*dirflg=w/, android: /^google\.navigation:.*mode=w/ };
     expect(services.links.openUrl).toHaveBeenCalledWith(
       expect.stringMatching(expected[Platform.OS]),
     );

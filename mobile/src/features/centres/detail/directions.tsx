@@ -7,7 +7,7 @@ import { useMessages } from '../../../i18n/language-context';
 import { useServices } from '../../../services/services-context';
 import { Banner } from '../../../ui/banner';
 import { Button } from '../../../ui/button';
-import { TextButton } from '../../map/text-button';
+import { TextButton } from '../../../ui/text-button';
 import type { FinderPoint } from '../points/finder-point';
 import { detailMessages } from './detail-messages';
 import { getDirectionsUrl } from './directions-url';

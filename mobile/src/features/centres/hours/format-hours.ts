@@ -1,21 +1,23 @@
+import { formatClockTime, MINUTES_PER_DAY } from '@dove-va/content/src/calendar/schedule-time';
 import { DateTime } from 'luxon';
 import { formatIsoDate } from '../../../time/rome-time';
+import { formatWeekday } from '../../calendar/calendar-text';
 import type { HoursMessages } from './hours-messages';
-import { MINUTES_PER_DAY } from './hours-reader';
 import type { OpeningStatus, ScheduleTime } from './opening-status';
 import type { ScheduleDay } from './schedule';
 
 /** A closing time up to 06:00 tomorrow reads as tonight's, and needs no weekday. */
 const END_OF_NIGHT_MINUTE = 360;
 
-export function formatMinute(minute: number): string {
-  return [Math.floor(minute / 60), minute % 60]
-    .map((part) => String(part).padStart(2, '0'))
-    .join(':');
+/** Luxon's weekday tokens, such as "ccc", give "null" under Hermes on iOS. */
+function formatShortWeekday(date: string, locale: string): string {
+  return formatWeekday(DateTime.fromISO(date, { zone: 'utc' }).weekday, locale, 'short');
 }
 
-export function formatDay(date: string, locale: string, format: 'ccc' | 'cccc d'): string {
-  return DateTime.fromISO(date, { zone: 'utc', locale }).toFormat(format);
+/** Returns, for example, "Saturday 9". */
+export function formatWeekdayAndDay(date: string, locale: string): string {
+  const { weekday, day } = DateTime.fromISO(date, { zone: 'utc' });
+  return `${formatWeekday(weekday, locale, 'long')} ${day}`;
 }
 
 export function formatDayHours({ periods, exception }: ScheduleDay, messages: HoursMessages) {
@@ -25,7 +27,7 @@ export function formatDayHours({ periods, exception }: ScheduleDay, messages: Ho
     .map(({ startMinute, endMinute }) =>
       endMinute - startMinute === MINUTES_PER_DAY
         ? messages.allDay
-        : `${formatMinute(startMinute)}–${formatMinute(endMinute)}`,
+        : `${formatClockTime(startMinute)}–${formatClockTime(endMinute)}`,
     )
     .join(', ');
 }
@@ -33,14 +35,14 @@ export function formatDayHours({ periods, exception }: ScheduleDay, messages: Ho
 function formatClosing(time: ScheduleTime, messages: HoursMessages, locale: string): string {
   const { date, dayOffset, minute } = time;
   return dayOffset === 0 || (dayOffset === 1 && minute <= END_OF_NIGHT_MINUTE)
-    ? messages.openUntil(formatMinute(minute))
-    : messages.openUntilDay(formatDay(date, locale, 'ccc'), formatMinute(minute));
+    ? messages.openUntil(formatClockTime(minute))
+    : messages.openUntilDay(formatShortWeekday(date, locale), formatClockTime(minute));
 }
 
 function formatOpening(time: ScheduleTime, messages: HoursMessages, locale: string): string {
   return time.dayOffset === 0
-    ? messages.opensToday(formatMinute(time.minute))
-    : messages.opensOnDay(formatDay(time.date, locale, 'ccc'), formatMinute(time.minute));
+    ? messages.opensToday(formatClockTime(time.minute))
+    : messages.opensOnDay(formatShortWeekday(time.date, locale), formatClockTime(time.minute));
 }
 
 export function formatStatus(

@@ -1,6 +1,6 @@
+import { MINUTES_PER_DAY } from '@dove-va/content/src/calendar/schedule-time';
 import type OpeningHours from 'opening_hours';
 
-export const MINUTES_PER_DAY = 1440;
 const HOUR_MS = 3_600_000;
 
 const ROME = { lat: 41.9, lon: 12.5, address: { country_code: 'it', state: 'Lazio' } };

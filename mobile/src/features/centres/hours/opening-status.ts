@@ -1,7 +1,8 @@
+import { MINUTES_PER_DAY } from '@dove-va/content/src/calendar/schedule-time';
 import { DateTime } from 'luxon';
 import { ROME_ZONE } from '../../../time/rome-time';
 import type { FinderPoint } from '../points/finder-point';
-import { MINUTES_PER_DAY, type HoursReader } from './hours-reader';
+import type { HoursReader } from './hours-reader';
 import { findClosure, getSchedule, type ScheduleClock, type ScheduleDay } from './schedule';
 
 /** A time on Rome's clocks. */
@@ -55,16 +56,23 @@ function findLastClosedDate(point: FinderPoint, date: string): string {
   return closure ? findLastClosedDate(point, closure.to) : date;
 }
 
+/** Returns the status that `point` has on `date` whatever its opening hours, or null. */
+export function findOverridingStatus(point: FinderPoint, date: string): OpeningStatus | null {
+  if (findClosure(point, date)) {
+    return { type: 'closure', lastDate: findLastClosedDate(point, date) };
+  }
+  return point.status === 'unconfirmed' ? { type: 'unconfirmed' } : null;
+}
+
 function getStatus(point: FinderPoint, schedule: ScheduleDay[], minute: number): OpeningStatus {
   const [today] = schedule;
-  if (today?.exception === 'closure') {
-    return { type: 'closure', lastDate: findLastClosedDate(point, today.date) };
-  }
-  if (point.status === 'unconfirmed') return { type: 'unconfirmed' };
+  const overridingStatus = today && findOverridingStatus(point, today.date);
+  if (overridingStatus) return overridingStatus;
   if (today?.exception === 'unknown') return { type: 'unknown' };
   if (findPeriod(today, minute))
     return { type: 'open', closesAt: findNextClosing(schedule, minute) };
-  return { type: today?.exception ?? 'closed', opensAt: findNextOpening(schedule, minute) };
+  const type = today?.exception === 'holiday' ? 'holiday' : 'closed';
+  return { type, opensAt: findNextOpening(schedule, minute) };
 }
 
 export function getPointHours(

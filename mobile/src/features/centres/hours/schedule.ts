@@ -22,11 +22,16 @@ export interface ScheduleDay {
   exception?: 'closure' | 'holiday' | 'unknown';
 }
 
+/** Returns the date in Rome `dayOffset` days after `now`, as `YYYY-MM-DD`. */
+export function getRomeDate(now: Date, dayOffset = 0): string {
+  return toRomeTime(now).plus({ days: dayOffset }).toFormat('yyyy-MM-dd', { locale: 'en' });
+}
+
 export function createScheduleClock(now: Date): ScheduleClock {
   const romeTime = toRomeTime(now);
   return {
-    dates: Array.from({ length: SCHEDULE_DAY_COUNT }, (_, days) =>
-      romeTime.plus({ days }).toFormat('yyyy-MM-dd', { locale: 'en' }),
+    dates: Array.from({ length: SCHEDULE_DAY_COUNT }, (_, dayOffset) =>
+      getRomeDate(now, dayOffset),
     ),
     minute: romeTime.hour * 60 + romeTime.minute,
   };

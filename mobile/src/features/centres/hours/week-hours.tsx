@@ -4,7 +4,7 @@ import { Card } from '../../../ui/card';
 import { Section } from '../../../ui/section';
 import { Text } from '../../../ui/text';
 import { spacing } from '../../../ui/theme';
-import { formatDay, formatDayHours } from './format-hours';
+import { formatDayHours, formatWeekdayAndDay } from './format-hours';
 import { hoursMessages } from './hours-messages';
 import type { ScheduleDay } from './schedule';
 
@@ -27,7 +27,7 @@ export function WeekHours({ schedule, isUnconfirmed }: WeekHoursProps) {
           return (
             <View key={day.date} role="listitem" accessible style={styles.day}>
               <Text variant={variant} style={styles.dayName}>
-                {dayOffset === 0 ? messages.today : formatDay(day.date, locale, 'cccc d')}
+                {dayOffset === 0 ? messages.today : formatWeekdayAndDay(day.date, locale)}
               </Text>
               <Text
                 variant={variant}

@@ -48,6 +48,41 @@ describe('points', () => {
     expect(screen.getByTestId('point-row')).toHaveTextContent(/Farmacia Notturna/);
   });
 
+  test('"Open now" gives the distance of the nearest point that it hides for unknown hours', async () => {
+    await renderPoints(async () => [
+      createPharmacy(100, { openingHours: 'Su 08:00-13:00' }),
+      createPharmacy(300),
+      createPharmacy(4_000, { openingHours: '24/7' }),
+    ]);
+    await pressText('Open now');
+    expect(await screen.findByText(/unknown hours are hidden.*0\.3 km away/)).toBeVisible();
+  });
+
+  test('"Open now" has no caveat when all hours are known', async () => {
+    await renderPoints(async () => [createPharmacy(100, { openingHours: '24/7' })]);
+    await pressText('Open now');
+    await screen.findByText('Open 24 hours');
+    expect(screen.queryByText(/unknown hours/)).toBeNull();
+  });
+
+  test('the caveat on pharmacies precedes the rows', async () => {
+    await renderPoints(async () => [createPharmacy(100)]);
+    await screen.findByText('Farmacia 100');
+    expect(screen.root).toHaveTextContent(/Most pharmacies take medicines.*Farmacia 100/);
+  });
+
+  test.each([
+    ['garden', 'La Storta', /What else works.*La Storta(?!.*What else works)/],
+    ['bulky', 'Villa Gordiani', /(?<!What else works.*)Villa Gordiani.*What else works/],
+  ])(
+    'alternatives precede the rows only if no point is confirmed: %s',
+    async (stream, name, expected) => {
+      await renderApp({ url: `/centres?stream=${stream}` });
+      await screen.findByText(name);
+      expect(screen.root).toHaveTextContent(expected);
+    },
+  );
+
   test('with no point within 25 km it says what else works', async () => {
     await renderPoints(async () => []);
     await screen.findByText('No points nearby for this waste type');
@@ -125,6 +160,19 @@ describe('cache', () => {
     await renderApp({ url, storage, isOnline: false });
     await screen.findByText('Connect to load collection points');
     expect(screen.queryByTestId('point-row')).toBeNull();
+  });
+
+  test('offline with no position, the last saved points are listed without a distance', async () => {
+    const storage = createCacheStorage(createPointArea());
+    await renderApp({ url, storage, isOnline: false, standIns: 'location=failing' });
+    await screen.findByText('Offline – showing saved points');
+    expect(screen.getByText(/They may not be near you now/)).toBeVisible();
+    expect(screen.getByTestId('point-row')).toHaveTextContent(/Farmacia 500Pharmacy$/);
+  });
+
+  test('offline with no position and no cache, the banner asks to connect', async () => {
+    await renderApp({ url, isOnline: false, standIns: 'location=failing' });
+    expect(await screen.findByText('Connect to load collection points')).toBeVisible();
   });
 
   test("a first launch offline lists the content's centres", async () => {

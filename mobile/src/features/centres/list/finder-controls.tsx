@@ -7,6 +7,8 @@ import { StatusText } from '../../../ui/status-text';
 import { spacing } from '../../../ui/theme';
 import { OriginPicker } from '../origin/origin-picker';
 import { chooseSearchRadiusM, WIDE_SEARCH_RADIUS_M } from '../points/nearby-points';
+import { AlternativesNote } from './alternatives-note';
+import { ListCaveats } from './list-caveats';
 import { listMessages } from './list-messages';
 import { PointsBanner } from './points-banner';
 import type { Finder } from './use-finder';
@@ -14,6 +16,7 @@ import type { Finder } from './use-finder';
 function formatSummary(finder: Finder, messages: typeof listMessages.en): string {
   const { isLoading, origin, points, rows } = finder;
   if (isLoading) return origin ? messages.loading : '';
+  if (!origin && points.length === 0) return '';
   const count = messages.pointCount(rows.length);
   if (!origin || rows.length === 0) return count;
   const isWidened = chooseSearchRadiusM(points, origin) === WIDE_SEARCH_RADIUS_M;
@@ -21,11 +24,12 @@ function formatSummary(finder: Finder, messages: typeof listMessages.en): string
   return rows.length > 1 ? `${count}, ${messages.nearestFirst}` : count;
 }
 
-/** What precedes the points, in the list and on the map: origin, banner, count and "Open now". */
+/** What precedes the points, in the list and on the map: origin, count, filter and caveats. */
 export function FinderControls({ finder }: { finder: Finder }) {
   const messages = useMessages(listMessages);
   return (
     <View style={styles.controls}>
+      {finder.hasOnlyUnconfirmedPoints && <AlternativesNote stream={finder.stream} />}
       <OriginPicker control={finder.originControl} />
       <PointsBanner finder={finder} />
       <View style={styles.summaryRow}>
@@ -38,6 +42,7 @@ export function FinderControls({ finder }: { finder: Finder }) {
           onPress={() => finder.setIsOpenOnly(!finder.isOpenOnly)}
         />
       </View>
+      <ListCaveats finder={finder} />
     </View>
   );
 }

@@ -11,7 +11,7 @@ export function NoPoints({ finder }: { finder: Finder }) {
   const messages = useMessages(listMessages);
   if (finder.points.length > 0) {
     return (
-      <EmptyState icon={Clock} title={messages.noneOpen} description={messages.noneOpenHint}>
+      <EmptyState icon={Clock} title={messages.noneOpen}>
         <Button
           variant="secondary"
           label={messages.showAll}

@@ -46,7 +46,7 @@ export function PointList({ finder }: { finder: Finder }) {
         ) : (
           <View style={styles.footer}>
             {rows.length === 0 && <NoPoints finder={finder} />}
-            <AlternativesNote stream={stream} />
+            {!finder.hasOnlyUnconfirmedPoints && <AlternativesNote stream={stream} />}
           </View>
         )
       }

@@ -4,20 +4,26 @@ import { useLocale, useMessages } from '../../../i18n/language-context';
 import { formatIsoDate } from '../../../time/rome-time';
 import { Banner } from '../../../ui/banner';
 import { Text } from '../../../ui/text';
-import { TextButton } from '../../map/text-button';
+import { TextButton } from '../../../ui/text-button';
 import { listMessages } from './list-messages';
 import type { Finder } from './use-finder';
 
 /** Says why the points are not the server's current ones. Renders nothing when they are. */
-export function PointsBanner({ finder: { state, rows, retry } }: { finder: Finder }) {
+export function PointsBanner({ finder }: { finder: Finder }) {
+  const { state, rows, origin, isLoading, retry } = finder;
   const messages = useMessages(listMessages);
   const retryLabel = useMessages(commonMessages).retry;
   const locale = useLocale();
+  if (isLoading) return null;
   if (state.status !== 'saved' && state.status !== 'unavailable') return null;
 
   const details =
     state.status === 'saved'
-      ? [messages.savedOn(formatIsoDate(state.area.fetchedAt, locale))]
+      ? [
+          (origin ? messages.savedOn : messages.savedElsewhere)(
+            formatIsoDate(state.area.fetchedAt, locale),
+          ),
+        ]
       : [
           state.cause === 'server' && messages.serverFailed,
           rows.length > 0 && messages.centresOnly,

@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { useNow } from '../../../services/use-now';
 import { usePointHours } from '../hours/use-point-hours';
 import { useOrigin } from '../origin/use-origin';
-import { listNearestPoints } from '../points/nearby-points';
+import { findNearestHiddenPoint, listNearestPoints } from '../points/nearby-points';
 import { usePoints } from '../points/use-points';
 
 /** The state that the list and the map share. The stream is the route's `stream` parameter. */
@@ -20,6 +20,7 @@ export function useFinder() {
 
   const isAwaitingPosition = !origin && !originControl.positionFailure;
   const isLoading = isAwaitingPosition || state.status === 'loading' || (isOpenOnly && !getHours);
+  const listOptions = { origin, isOpenOnly, getHours };
   return {
     stream,
     selectStream: (nextStream: PointStream) => router.setParams({ stream: nextStream }),
@@ -32,7 +33,11 @@ export function useFinder() {
     isLoading,
     /** Every point in range, before the "Open now" filter and the limit of 20. */
     points,
-    rows: isLoading ? [] : listNearestPoints(points, { origin, isOpenOnly, getHours }),
+    rows: isLoading ? [] : listNearestPoints(points, listOptions),
+    nearestHiddenPoint: findNearestHiddenPoint(points, listOptions),
+    /** True when points exist but none is confirmed, so the alternatives come first. */
+    hasOnlyUnconfirmedPoints:
+      !isLoading && points.length > 0 && points.every(({ status }) => status === 'unconfirmed'),
   };
 }
 

@@ -1,12 +1,11 @@
 import type { Coordinates } from '@dove-va/contract/src/coordinates';
 import type { GeocodeResult } from '@dove-va/contract/src/geocode';
 import { useIsFocused } from 'expo-router';
+import { isApproximatePosition } from '../../../services/location-service-type';
 import { useStoredState } from '../../../storage/use-stored-state';
 import { preferencesStore } from '../../preferences/preferences-store';
 import { originChoiceStore } from './origin-store';
 import { usePosition } from './use-position';
-
-const MAX_PRECISE_ACCURACY_M = 500;
 
 export type Origin =
   | { source: 'device'; position: Coordinates; isApproximate: boolean }
@@ -32,7 +31,7 @@ export function useOrigin(): OriginControl {
 
   function getOrigin(): Origin | null {
     if (usesDevice && result?.status === 'found') {
-      const isApproximate = (result.accuracyM ?? 0) > MAX_PRECISE_ACCURACY_M;
+      const isApproximate = isApproximatePosition(result);
       return { source: 'device', position: result.position, isApproximate };
     }
     if (!manualOrigin || (usesDevice && !result)) return null;

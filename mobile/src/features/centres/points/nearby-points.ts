@@ -32,19 +32,33 @@ interface ListOptions {
   getHours: ((point: FinderPoint) => PointHours) | null;
 }
 
+function sortByDistance(points: FinderPoint[], origin: Coordinates | null) {
+  return points
+    .map((point) => ({ point, distanceM: origin && computeDistanceM(origin, point) }))
+    .sort((first, second) => (first.distanceM ?? 0) - (second.distanceM ?? 0));
+}
+
 /** Returns the 20 nearest of `points` that pass the filter. Hours are read only as far as needed. */
 export function listNearestPoints(
   points: FinderPoint[],
   { origin, isOpenOnly, getHours }: ListOptions,
 ): ListedPoint[] {
-  const candidates = points
-    .map((point) => ({ point, distanceM: origin && computeDistanceM(origin, point) }))
-    .sort((first, second) => (first.distanceM ?? 0) - (second.distanceM ?? 0));
   const listedPoints: ListedPoint[] = [];
-  for (const candidate of candidates) {
+  for (const candidate of sortByDistance(points, origin)) {
     const hours = getHours?.(candidate.point) ?? null;
     if (!isOpenOnly || hours?.status.type === 'open') listedPoints.push({ ...candidate, hours });
     if (listedPoints.length === MAX_LISTED_POINTS) break;
   }
   return listedPoints;
+}
+
+/** Returns the nearest of `points` that "Open now" hides although it may be open. */
+export function findNearestHiddenPoint(
+  points: FinderPoint[],
+  { origin, isOpenOnly, getHours }: ListOptions,
+) {
+  if (!isOpenOnly || !getHours) return undefined;
+  return sortByDistance(points, origin).find(
+    ({ point }) => getHours(point).status.type === 'unknown',
+  );
 }

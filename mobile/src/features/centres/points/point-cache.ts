@@ -67,12 +67,13 @@ export function findFallbackArea(
   areas: PointArea[],
   { stream, origin }: AreaSearch,
 ): PointArea | undefined {
-  return areas.find(
-    (area) =>
-      area.stream === stream &&
-      area.points.length > 0 &&
-      computeDistanceM(origin, area) <= MAX_FALLBACK_OFFSET_M,
-  );
+  const nearAreas = areas.filter((area) => computeDistanceM(origin, area) <= MAX_FALLBACK_OFFSET_M);
+  return findLatestArea(nearAreas, stream);
+}
+
+/** Returns the newest area of `stream` that has points, wherever it is. */
+export function findLatestArea(areas: PointArea[], stream: PointStream): PointArea | undefined {
+  return areas.find((area) => area.stream === stream && area.points.length > 0);
 }
 
 /** Puts `newArea` first, in place of any of the same cell and stream, and evicts the oldest. */

@@ -13,6 +13,7 @@ import {
   addArea,
   findFallbackArea,
   findFreshArea,
+  findLatestArea,
   pointCacheStore,
   type AreaSearch,
   type PointArea,
@@ -24,7 +25,8 @@ export type PointsState =
   | { status: 'saved'; area: PointArea; cause: 'offline' | 'server' | 'loading' }
   | { status: 'unavailable'; cause: 'offline' | 'server' };
 
-function usePointsState(search: AreaSearch | null, now: Date) {
+function usePointsState(stream: PointStream, origin: Coordinates | null, now: Date) {
+  const search = origin && { stream, origin };
   const services = useServices();
   const isOnline = useIsOnline();
   const isFocused = useIsFocused();
@@ -49,9 +51,11 @@ function usePointsState(search: AreaSearch | null, now: Date) {
   });
 
   function getState(): PointsState {
-    if (!search) return { status: 'no-origin' };
+    if (!search && isOnline) return { status: 'no-origin' };
     if (isOnline && freshArea) return { status: 'fresh', area: freshArea };
-    const area = freshArea ?? findFallbackArea(areas, search);
+    const area = search
+      ? (freshArea ?? findFallbackArea(areas, search))
+      : findLatestArea(areas, stream);
     if (!isOnline || (isError && !isFetching)) {
       const cause = isOnline ? 'server' : 'offline';
       return area ? { status: 'saved', area, cause } : { status: 'unavailable', cause };
@@ -66,14 +70,14 @@ function usePointsState(search: AreaSearch | null, now: Date) {
 /** Returns the points that take `stream` around `origin`, or AMA's centres when none can be loaded. */
 export function usePoints(stream: PointStream, origin: Coordinates | null, now: Date) {
   const { centres } = useGuide();
-  const { state, retry } = usePointsState(origin && { stream, origin }, now);
+  const { state, retry } = usePointsState(stream, origin, now);
   const acceptsStream = (point: FinderPoint) => point.streams.includes(stream);
 
   function listPoints(): FinderPoint[] {
     if (state.status === 'loading') return [];
-    if (!origin || !('area' in state)) return listCentrePoints(centres).filter(acceptsStream);
+    if (!('area' in state)) return listCentrePoints(centres).filter(acceptsStream);
     const points = applyContentCentres(state.area.points, centres).filter(acceptsStream);
-    return filterBySearchRadius(points, origin);
+    return origin ? filterBySearchRadius(points, origin) : points;
   }
 
   return { state, points: listPoints(), retry };

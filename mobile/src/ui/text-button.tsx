@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
-import { Text } from '../../ui/text';
-import { Touchable } from '../../ui/touchable';
+import { Text } from './text';
+import { Touchable } from './touchable';
 
 /** A minor action, drawn as a link. */
 export function TextButton({ label, onPress }: { label: string; onPress: () => void }) {
