@@ -112,6 +112,10 @@ paint-solvents:
     it: I contenitori con residui di vernici o solventi vanno al centro di raccolta.
     en: Containers with paint or solvent left in them go to a collection centre.
   source: centres-accept-2022
+household-chemicals:
+  text:
+    it: I residui di prodotti corrosivi, infiammabili o tossici sono rifiuti pericolosi.
+    en: Leftover corrosive, flammable or toxic products are hazardous waste.
 used-oil:
   text:
     it: Gli oli esausti vanno al centro di raccolta.

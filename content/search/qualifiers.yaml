@@ -81,7 +81,7 @@ fabric:
   group: material
   excludedStreams: [paper, plastic-metal, glass, organic, garden, rubble]
   words:
-    it: [stoffa, tessuto, cotone, lana, tela, iuta, juta, seta, lino, feltro]
+    it: [stoffa, tessuto, cotone, lana, tela, iuta, juta, seta, lino, feltro, in pile]
     en: [fabric, cloth, cotton, wool, canvas, silk, felt]
 leather:
   group: material
@@ -131,7 +131,7 @@ empty:
   opposite: full
   excludedStreams: [organic, oil, medicines]
   words:
-    it: [vuoto, finito, svuotato, esaurito, terminato, scarico]
+    it: [vuoto, finito, svuotato, esaurito, terminato, scarico, voto]
     en: [empty, emptied, finished, used up]
 full:
   group: fill
@@ -152,10 +152,16 @@ full:
         semivuoto,
         semipieno,
         quasi vuoto,
-        quasi vuota,
         quasi finito,
-        quasi finita,
         a metà,
+        mai usato,
+        mai usata,
+        mai aperto,
+        mai aperta,
+        quasi scarico,
+        quasi esaurito,
+        con prodotto,
+        po di prodotto,
       ]
     en:
       [
@@ -169,7 +175,26 @@ full:
         partially empty,
         almost empty,
         nearly empty,
+        never used,
+        half used,
+        partly used,
       ]
+  hints:
+    it:
+      [
+        nuovo,
+        scaduto,
+        sigillato,
+        carico,
+        pressurizzato,
+        iniziato,
+        funzionante,
+        funziona,
+        accende,
+        perde,
+        spruzza,
+      ]
+    en: [new, expired, sealed, pressurised, pressurized, working, works, leaking, leaks, sprays]
 clean:
   group: soil
   opposite: dirty
@@ -181,8 +206,22 @@ dirty:
   opposite: clean
   excludedStreams: [paper, clothes]
   words:
-    it: [sporco, unto, macchiato, bagnato, imbevuto, intriso, contaminato, con avanzi, con resti]
-    en: [dirty, greasy, grease, soiled, stained, wet, oily]
+    it:
+      [
+        sporco,
+        unto,
+        macchiato,
+        bagnato,
+        imbevuto,
+        intriso,
+        contaminato,
+        con avanzi,
+        con resti,
+        zozzo,
+        lurido,
+        incrostato,
+      ]
+    en: [dirty, greasy, grease, soiled, stained, wet, oily, filthy, soggy, soaked]
 small:
   group: size
   words:
@@ -212,8 +251,42 @@ broken:
   group: condition
   opposite: intact
   words:
-    it: [rotto, rovinato, strappato, bucato, danneggiato, logoro, inutilizzabile, cattivo stato]
-    en: [broken, torn, damaged, worn, cracked]
+    it:
+      [
+        rotto,
+        rovinato,
+        strappato,
+        bucato,
+        danneggiato,
+        logoro,
+        inutilizzabile,
+        cattivo stato,
+        scheggiato,
+        sbeccato,
+        crepato,
+        incrinato,
+        spaccato,
+        spezzato,
+        frantumato,
+        sfondato,
+        sfasciato,
+        liso,
+      ]
+    en:
+      [
+        broken,
+        torn,
+        damaged,
+        worn,
+        cracked,
+        chipped,
+        smashed,
+        shattered,
+        snapped,
+        ripped,
+        frayed,
+        worn out,
+      ]
 electric:
   group: power
   opposite: manual
@@ -247,6 +320,39 @@ electric:
         smart,
         bluetooth,
         wireless,
+        telecomandato,
+        radiocomandato,
+        robotico,
+        parlante,
+        lampeggiante,
+        vibrante,
+        sonico,
+        massaggiante,
+        illuminato,
+        programmabile,
+        al litio,
+        a ultrasuoni,
+        a energia solare,
+        a corrente,
+        a infrarossi,
+        con lucina,
+        con lucine,
+        con le lucine,
+        con sensore,
+        con display,
+        con chip,
+        senza fili,
+        si illumina,
+        si illuminano,
+        cordless,
+        wifi,
+        wi-fi,
+        gps,
+        touch,
+        che suona,
+        che parla,
+        che canta,
+        con lucette,
       ]
     en:
       [
@@ -265,7 +371,81 @@ electric:
         smart,
         bluetooth,
         wireless,
+        remote controlled,
+        radio controlled,
+        rc,
+        motorised,
+        motorized,
+        robotic,
+        talking,
+        singing,
+        flashing,
+        vibrating,
+        sonic,
+        ultrasonic,
+        illuminated,
+        light up,
+        lights up,
+        solar powered,
+        plug in,
+        programmable,
+        wifi,
+        wi-fi,
+        gps,
       ]
+  hints:
+    it:
+      [
+        musicale,
+        interattivo,
+        animato,
+        automatico,
+        solare,
+        laser,
+        riscaldante,
+        alimentato,
+        motore,
+        parla,
+        canta,
+        suona,
+        piange,
+        cammina,
+        balla,
+        abbaia,
+        muove,
+        vibra,
+        lampeggia,
+        accende,
+        ricarica,
+        rumore,
+        ride,
+      ]
+    en:
+      [
+        musical,
+        interactive,
+        animated,
+        automatic,
+        solar,
+        laser,
+        heated,
+        powered,
+        lithium,
+        battery,
+        motor,
+        dancing,
+        talks,
+        sings,
+        cries,
+        walks,
+        moves,
+        beeps,
+        vibrates,
+        flashes,
+        glows,
+        noise,
+      ]
+  fallbackTerm: { it: dispositivo elettronico, en: electronic device }
 manual:
   group: power
   opposite: electric
@@ -273,3 +453,50 @@ manual:
   words:
     it: [manuale, meccanico, a mano]
     en: [manual, mechanical]
+toxic:
+  group: hazard
+  excludedStreams: [paper, plastic-metal, glass, organic, residual, garden, rubble, clothes, bulky]
+  fallbackTerm: { it: prodotto chimico, en: chemical product }
+  words:
+    it:
+      [
+        tossico,
+        infiammabile,
+        corrosivo,
+        caustico,
+        nocivo,
+        irritante,
+        velenoso,
+        avvelenato,
+        pericoloso,
+        con simboli,
+        con simbolo,
+      ]
+    en: [toxic, flammable, corrosive, caustic, poisonous, poisoned, hazardous, dangerous]
+medicated:
+  group: hazard
+  excludedStreams: [paper, plastic-metal, glass, organic, residual, garden, rubble, clothes, bulky]
+  fallbackTerm: { it: farmaci scaduti, en: expired medicines }
+  words:
+    it:
+      [
+        medicato,
+        farmaceutico,
+        cortisonico,
+        antibiotica,
+        antidolorifica,
+        antinfiammatoria,
+        antistaminica,
+        antimicotico,
+        anestetico,
+        ormonale,
+        antipidocchi,
+      ]
+    en: [medicated, medicinal, prescribed, steroid, antifungal, hormonal, prescription]
+radioactive:
+  group: hazard
+  excludedStreams: [paper, plastic-metal, glass, organic, residual, garden, rubble, clothes, bulky]
+  fallbackTerm: { it: radioattivo, en: radioactive }
+  words:
+    it: [radioattivo]
+    en: [radioactive]

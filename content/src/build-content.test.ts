@@ -39,6 +39,17 @@ const FAULTY_FILES = [
     serializeItem('i', { cases: [VALID_CASE, VALID_CASE] }),
     /"when" is required/,
   ],
+  ['semicolon.yaml', serializeItem('k;l'), /"k;l" must not contain ";"/],
+  [
+    'vertical-bar.yaml',
+    serializeItem('m', { synonyms: { it: ['m|n'], en: [] } }),
+    /must not contain "\|"/,
+  ],
+  [
+    'tilde.yaml',
+    serializeItemWithCase('o', { keywords: { it: [], en: ['o~p'] } }),
+    /must not contain "~"/,
+  ],
   ['same-term.yaml', serializeItem('CAFFE'), /also in items\/a-valid\.yaml/],
   ['other/a-valid.yaml', serializeItem('j'), /id "a-valid" is also in/],
 ];

@@ -6,7 +6,7 @@ synonyms:
   en: [spectacles, eyeglasses, sunglasses]
 keywords:
   it: [lenti degli occhiali, occhiali da lettura]
-  en: [reading glasses, eyeglass lenses, spectacle frames]
+  en: [reading glasses, eyeglass lenses, spectacle frames, prescription glasses]
 frequency: 1
 cases:
   - when:

@@ -6,7 +6,7 @@ synonyms:
   en: [spray can, aerosol]
 keywords:
   it: [contenitore a pressione]
-  en: [pressurized can]
+  en: []
 frequency: 2
 cases:
   - when:
@@ -25,8 +25,8 @@ cases:
       en: Aerosol, not empty
     qualifiers: [full]
     keywords:
-      it: [bomboletta piena]
-      en: [full aerosol can]
+      it: [bomboletta piena, spray al peperoncino]
+      en: [full aerosol can, pressurized can, pepper spray]
     streamId: hazardous
     steps: [refit-cap]
     basis:

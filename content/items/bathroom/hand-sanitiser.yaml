@@ -24,4 +24,4 @@ cases:
     streamId: hazardous
     steps: [keep-closed, flammable-product]
     basis:
-      principle: paint-solvents
+      principle: household-chemicals

@@ -12,7 +12,7 @@ cases:
     streamId: organic
     steps: [wring-out]
     basis:
-      principle: food-soiled-paper
+      source: ama-organic
   - when:
       it: Con sapone o cosmetici
       en: With soap or cosmetics

@@ -16,7 +16,7 @@ cases:
     streamId: hazardous
     steps: [keep-closed, away-from-children-pets]
     basis:
-      principle: paint-solvents
+      principle: household-chemicals
   - when:
       it: Vuoto, di plastica
       en: Empty, plastic

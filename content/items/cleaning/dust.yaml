@@ -5,7 +5,7 @@ synonyms:
   it: [spazzatura del pavimento]
   en: [floor sweepings, dust bunnies]
 keywords:
-  it: [lanugine, laniccia, pelucchi dell'asciugatrice, polvere dell'aspirapolvere, ragnatele]
+  it: [lanugine, laniccia, pelucchi dell'asciugatrice, polvere dell'aspirapolvere, ragnatele, sporcizia, zozzeria]
   en: [lint, dryer lint, vacuum dust, cobwebs]
 frequency: 3
 cases:

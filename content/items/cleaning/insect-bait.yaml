@@ -15,4 +15,4 @@ cases:
         en: Do not open it. Close it in a bag.
       - away-from-children-pets
     basis:
-      principle: paint-solvents
+      principle: household-chemicals

@@ -35,5 +35,5 @@ cases:
     streamId: hazardous
     steps: [keep-closed, away-from-children-pets]
     basis:
-      principle: paint-solvents
+      principle: household-chemicals
 warnings: [never-pierce, hazard-symbol-doubt]

@@ -21,4 +21,4 @@ cases:
     streamId: hazardous
     steps: [keep-closed, away-from-children-pets]
     basis:
-      principle: paint-solvents
+      principle: household-chemicals

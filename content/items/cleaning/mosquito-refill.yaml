@@ -27,7 +27,7 @@ cases:
     streamId: hazardous
     steps: [keep-closed, away-from-children-pets]
     basis:
-      principle: paint-solvents
+      principle: household-chemicals
   - when:
       it: Apparecchio a spina
       en: Plug-in unit

@@ -19,7 +19,7 @@ cases:
         en: Seal it in a jar.
       - away-from-children-pets
     basis:
-      principle: paint-solvents
+      principle: household-chemicals
   - when:
       it: Foglietto esaurito
       en: Used-up strip

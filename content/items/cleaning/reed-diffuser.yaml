@@ -23,7 +23,7 @@ cases:
     streamId: hazardous
     steps: [keep-closed, flammable-product]
     basis:
-      principle: paint-solvents
+      principle: household-chemicals
 parts:
   - name:
       it: Bastoncini

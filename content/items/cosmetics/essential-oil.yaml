@@ -16,7 +16,7 @@ cases:
     streamId: hazardous
     steps: [keep-closed, flammable-product]
     basis:
-      principle: paint-solvents
+      principle: household-chemicals
   - when:
       it: Vuoto, di vetro
       en: Empty, glass

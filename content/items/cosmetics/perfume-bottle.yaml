@@ -29,5 +29,5 @@ cases:
     streamId: hazardous
     steps: [keep-closed, flammable-product]
     basis:
-      principle: paint-solvents
+      principle: household-chemicals
 parts: [plastic-cap, card-box]

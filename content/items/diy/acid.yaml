@@ -19,7 +19,7 @@ cases:
     streamId: hazardous
     steps: [keep-closed, never-mix, carry-upright]
     basis:
-      principle: paint-solvents
+      principle: household-chemicals
   - when:
       it: Contenitore vuoto
       en: Empty container

@@ -5,8 +5,8 @@ synonyms:
   it: [sostanze chimiche]
   en: [chemical product]
 keywords:
-  it: [prodotti tossici, prodotti infiammabili, prodotti corrosivi, contenitori T e F, prodotti per il fai da te, liquidi infiammabili, rifiuti pericolosi]
-  en: [toxic product, flammable liquid, corrosives, caustic chemicals]
+  it: [prodotti tossici, prodotti infiammabili, prodotti corrosivi, contenitori T e F, liquidi infiammabili, rifiuti pericolosi]
+  en: [toxic product, flammable liquid, corrosives, hazardous waste]
 frequency: 1
 cases:
   - when:
@@ -15,13 +15,13 @@ cases:
     streamId: hazardous
     steps: [keep-closed, keep-label, never-mix]
     basis:
-      principle: paint-solvents
+      principle: household-chemicals
   - when:
       it: Sconosciuto o da laboratorio
       en: Unknown or from a laboratory
     keywords:
-      it: [liquido sconosciuto, formaldeide, reagenti, reagenti chimici]
-      en: [unknown liquid, lab chemicals, formaldehyde, reagents, chemical reagents]
+      it: [liquido sconosciuto, formaldeide, reagenti, reagenti chimici, radioattivo]
+      en: [unknown liquid, lab chemicals, formaldehyde, reagents, chemical reagents, radioactive]
     streamId: ask-ama
     steps:
       - it: Non aprire, annusare né travasare.

@@ -5,7 +5,7 @@ synonyms:
   it: [attrezzi, utensili da lavoro, ferri]
   en: [tools]
 keywords:
-  it: [scalpello, raspa, lima per ferro, pialla, piede di porco, sgorbia, rivettatrice, utensili per bricolage, attrezzi per il fai da te]
+  it: [scalpello, raspa, lima per ferro, pialla, piede di porco, sgorbia, rivettatrice, attrezzi per il fai da te]
   en: [chisel, rasp, metal file, hand plane, crowbar, staple gun, caulking gun]
 frequency: 1
 cases:

@@ -15,4 +15,4 @@ cases:
       - it: Porta anche il barattolo finito, se resta unto.
         en: Take the finished tub too if it is still greasy.
     basis:
-      principle: paint-solvents
+      principle: household-chemicals

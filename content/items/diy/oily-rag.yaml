@@ -12,5 +12,5 @@ cases:
   - streamId: hazardous
     steps: [seal-in-tin]
     basis:
-      principle: paint-solvents
+      principle: household-chemicals
 warnings: [flammable-product]

@@ -23,4 +23,4 @@ cases:
     streamId: hazardous
     steps: [close-in-bag]
     basis:
-      principle: paint-solvents
+      principle: household-chemicals

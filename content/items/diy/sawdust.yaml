@@ -29,4 +29,4 @@ cases:
     streamId: hazardous
     steps: [seal-in-tin]
     basis:
-      principle: paint-solvents
+      principle: household-chemicals

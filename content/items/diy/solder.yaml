@@ -15,4 +15,4 @@ cases:
       - it: "Può contenere piombo: lavati le mani."
         en: "It may contain lead: wash your hands."
     basis:
-      principle: paint-solvents
+      principle: household-chemicals

@@ -5,7 +5,7 @@ synonyms:
   it: [diluente, acquaragia, trementina]
   en: [paint thinner, white spirit, turpentine]
 keywords:
-  it: [acqua ragia, diluente nitro, toluene, xilene]
+  it: [acqua ragia, diluente nitro, toluene, xilene, metanolo]
   en: [mineral spirits, Varsol, turps, naphtha, brush cleaner, xylene]
 frequency: 1
 cases:

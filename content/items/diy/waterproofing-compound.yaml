@@ -12,4 +12,4 @@ cases:
   - streamId: hazardous
     steps: [keep-closed, carry-upright]
     basis:
-      principle: paint-solvents
+      principle: household-chemicals

@@ -5,7 +5,7 @@ synonyms:
   it: [audiocassetta, cassetta audio]
   en: [audio cassette]
 keywords:
-  it: [nastro magnetico, Stereo 8, bobina audio, cassetta musicale, audiovisivi]
+  it: [nastro magnetico, Stereo 8, bobina audio, cassetta musicale]
   en: [cassette, audio tape, 8-track, magnetic tape]
 frequency: 1
 cases:

@@ -16,7 +16,7 @@ cases:
     streamId: hazardous
     steps: [keep-closed, never-drain]
     basis:
-      principle: paint-solvents
+      principle: household-chemicals
   - when:
       it: Flacone di plastica vuoto
       en: Empty plastic bottle

@@ -6,7 +6,7 @@ synonyms:
   en: [stale bread, bread crusts]
 keywords:
   it: [pane ammuffito, briciole, mollica, pangrattato, panino, tramezzino, rosetta, pancarrè, piadina]
-  en: [mouldy bread, crumbs, breadcrumbs, sandwich, toast, bagel, bun, tortilla]
+  en: [mouldy bread, crumbs, breadcrumbs, sandwich, toast, bagel, bun, tortilla, loaf]
 frequency: 3
 cases:
   - streamId: organic

@@ -5,8 +5,8 @@ synonyms:
   it: [frutta, bucce, frutta marcia]
   en: [fruit, fruit peel, rotten fruit]
 keywords:
-  it: [pesca, albicocca, prugna, susina, kiwi, fichi, cachi, ciliegie, melograno, mango, nespole, avocado, melagrana, papaya]
-  en: [peel, peach, apricot, plum, kiwi, fig, cherries, pomegranate, mango, avocado, windfall]
+  it: [pesca, albicocca, prugna, susina, kiwi, fichi, cachi, ciliegie, melograno, mango, nespole, avocado, melagrana, papaya, persica]
+  en: [peel, peach, apricot, plum, kiwi, fig, cherries, pomegranate, mango, avocado]
 frequency: 3
 cases:
   - streamId: organic

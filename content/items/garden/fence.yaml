@@ -6,7 +6,7 @@ synonyms:
   en: [fencing, wire mesh]
 keywords:
   it: [paletti, graticcio, grigliato, cannicciato, arelle, palo]
-  en: [chicken wire, chain link, fence post, trellis, lattice, tomato cage, pole, garden stake]
+  en: [chicken wire, chain link, fence post, trellis, lattice, tomato cage, garden stake]
 frequency: 1
 cases:
   - streamId: bulky

@@ -15,7 +15,7 @@ cases:
       - it: Scarica la pressione e tienila chiusa.
         en: Release the pressure and keep it closed.
     basis:
-      principle: paint-solvents
+      principle: household-chemicals
   - when:
       it: Pulita, manuale
       en: Clean, hand-pumped

@@ -5,8 +5,8 @@ synonyms:
   it: [foglie secche, fogliame]
   en: [leaf, fallen leaves]
 keywords:
-  it: [aghi di pino, aghi di abete]
-  en: [pine needles, foliage]
+  it: [aghi di pino, aghi di abete, sacco di foglie]
+  en: [pine needles, foliage, bag of leaves]
 frequency: 2
 cases:
   - when:

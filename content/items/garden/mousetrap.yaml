@@ -25,7 +25,7 @@ cases:
     streamId: hazardous
     steps: [keep-closed]
     basis:
-      principle: paint-solvents
+      principle: household-chemicals
   - when:
       it: A corrente o a batteria
       en: Mains or battery powered

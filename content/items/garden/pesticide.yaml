@@ -16,7 +16,7 @@ cases:
     streamId: hazardous
     steps: [keep-closed, keep-label, never-mix]
     basis:
-      principle: paint-solvents
+      principle: household-chemicals
   - when:
       it: Contenitore vuoto
       en: Empty container

@@ -6,7 +6,7 @@ synonyms:
   en: [pool chlorine, algaecide]
 keywords:
   it: [flocculante, correttore di pH]
-  en: [chlorine tablets, bromine, spa chemicals]
+  en: [chlorine tablets, bromine, spa chemicals, chlorine]
 frequency: 1
 cases:
   - when:
@@ -19,7 +19,7 @@ cases:
       - it: Tienilo all'asciutto.
         en: Keep it dry.
     basis:
-      principle: paint-solvents
+      principle: household-chemicals
   - when:
       it: Contenitore vuoto
       en: Empty container

@@ -15,5 +15,5 @@ cases:
       - it: Raccogli le esche con i guanti e chiudile in un barattolo.
         en: Pick up bait with gloves and seal it in a jar.
     basis:
-      principle: paint-solvents
+      principle: household-chemicals
 warnings: [away-from-children-pets]

@@ -6,7 +6,7 @@ synonyms:
   en: [elbow crutch]
 keywords:
   it: [bastone da passeggio, tripode]
-  en: [walking stick, walking cane, cane]
+  en: [walking stick, walking cane]
 frequency: 1
 cases:
   - streamId: bulky

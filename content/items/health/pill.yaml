@@ -5,8 +5,8 @@ synonyms:
   it: [pillole, pasticche, pastiglie]
   en: [medicine tablets, caplets]
 keywords:
-  it: [Tachipirina, aspirina, paracetamolo, ibuprofene, capsule medicinali, pillola anticoncezionale]
-  en: [aspirin, paracetamol, ibuprofen, Tylenol, medicine capsules, birth control pills, lozenges]
+  it: [Tachipirina, aspirina, paracetamolo, ibuprofene, capsule medicinali, pillola anticoncezionale, Brufen, Augmentin, Nurofen]
+  en: [aspirin, paracetamol, ibuprofen, Tylenol, medicine capsules, birth control pills, lozenges, box of pills]
 frequency: 2
 cases:
   - streamId: medicines

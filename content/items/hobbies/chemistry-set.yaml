@@ -12,5 +12,5 @@ cases:
   - streamId: hazardous
     steps: [keep-closed, keep-label, never-mix]
     basis:
-      principle: paint-solvents
+      principle: household-chemicals
 warnings: [never-drain]

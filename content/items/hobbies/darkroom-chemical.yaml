@@ -5,12 +5,12 @@ synonyms:
   it: [acidi fotografici, fissaggio fotografico]
   en: [photographic chemicals, photo developer]
 keywords:
-  it: [camera oscura, prodotti fotochimici]
+  it: [camera oscura]
   en: [photo fixer]
 frequency: 1
 cases:
   - streamId: hazardous
     steps: [keep-closed, never-mix]
     basis:
-      principle: paint-solvents
+      principle: household-chemicals
 warnings: [never-drain]

@@ -16,7 +16,7 @@ cases:
     streamId: hazardous
     steps: [keep-closed]
     basis:
-      principle: paint-solvents
+      principle: household-chemicals
   - when:
       it: In legno e cera
       en: Wood and wax

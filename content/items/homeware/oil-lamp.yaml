@@ -37,4 +37,4 @@ cases:
         en: Keep it upright and tightly closed.
       - never-drain
     basis:
-      principle: paint-solvents
+      principle: household-chemicals

@@ -5,7 +5,7 @@ synonyms:
   it: [pirofila, pirex, teglia di vetro]
   en: [Pyrex, glass baking dish]
 keywords:
-  it: [pyrex, vetro da forno, vetro borosilicato, pentola di vetro]
+  it: [pyrex, vetro da forno, vetro borosilicato, pentola di vetro, teglia in pyrex]
   en: [ovenproof glass, heat-resistant glass, borosilicate]
 frequency: 1
 cases:

@@ -6,7 +6,7 @@ synonyms:
   en: [cooking utensils, kitchenware]
 keywords:
   it: [casalinghi]
-  en: [utensils, kitchen gadget, housewares]
+  en: [utensils, kitchen gadget]
 frequency: 2
 cases:
   - when:

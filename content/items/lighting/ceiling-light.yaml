@@ -6,7 +6,7 @@ synonyms:
   en: [chandelier, light fitting]
 keywords:
   it: [faretto, portalampada, lampada a sospensione, lampione, reattore del neon, starter]
-  en: [light fixture, pendant light, wall sconce, spotlight, floodlight, lamp holder, ballast, recessed light, pot light]
+  en: [light fixture, pendant light, wall sconce, spotlight, floodlight, lamp holder, ballast, recessed light]
 frequency: 1
 cases:
   - streamId: electricals

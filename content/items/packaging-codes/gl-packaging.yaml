@@ -6,7 +6,18 @@ synonyms:
   en: [packaging glass]
 frequency: 1
 cases:
-  - streamId: glass
+  - when:
+      it: Imballaggio vuoto
+      en: Empty packaging
+    qualifiers: [empty]
+    streamId: glass
     steps: [empty, remove-cap]
     basis:
       principle: glass-packaging
+  - when:
+      it: Con residui pericolosi
+      en: With hazardous residue
+    streamId: hazardous
+    steps: [keep-closed]
+    basis:
+      principle: household-chemicals

@@ -29,3 +29,10 @@ cases:
     steps: [remove-other-materials, oversize-to-centre]
     basis:
       principle: plastic-object
+  - when:
+      it: Con residui pericolosi
+      en: With hazardous residue
+    streamId: hazardous
+    steps: [keep-closed]
+    basis:
+      principle: household-chemicals

@@ -21,3 +21,15 @@ cases:
     steps: [remove-tape]
     basis:
       principle: food-soiled-paper
+  - when:
+      it: Plastificato, bagnato o sporco
+      en: Coated, wet or otherwise soiled
+    qualifiers: [dirty, coated]
+    streamId: residual
+    steps:
+      - it: Separalo dal cartone pulito.
+        en: Keep it apart from clean cardboard.
+      - it: Se è cartone per alimenti sporco di cibo, va nell'organico.
+        en: Food card soiled by food is organic waste.
+    basis:
+      principle: unrecyclable-paper

@@ -6,7 +6,7 @@ synonyms:
   en: [blister packaging, moulded plastic insert]
 keywords:
   it: [imballaggio di plastica, blister dei giocattoli, confezione termoformata]
-  en: [plastic packaging]
+  en: [plastic packaging, battery packaging]
 frequency: 2
 cases:
   - streamId: plastic-metal

@@ -21,7 +21,7 @@ cases:
       it: Di bottiglie o vasetti
       en: From bottles or jars
     keywords:
-      it: [bottiglia rotta, vasetto rotto]
+      it: [bottiglia rotta, vasetto rotto, cocci di bottiglia]
       en: [broken bottle, broken jar]
     streamId: glass
     steps:

@@ -35,7 +35,7 @@ cases:
     streamId: hazardous
     steps: [keep-closed]
     basis:
-      principle: paint-solvents
+      principle: household-chemicals
   - when:
       it: Con residui di farmaci
       en: With medicine left

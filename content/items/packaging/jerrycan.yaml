@@ -24,7 +24,7 @@ cases:
     streamId: hazardous
     steps: [keep-closed]
     basis:
-      principle: paint-solvents
+      principle: household-chemicals
   - when:
       it: Grande, vuota e pulita
       en: Large, empty and clean

@@ -22,7 +22,7 @@ cases:
       - it: Anche il collare usato trattiene insetticida.
         en: Even a used collar still holds insecticide.
     basis:
-      principle: paint-solvents
+      principle: household-chemicals
   - when:
       it: Contenitore vuoto
       en: Empty container

@@ -6,7 +6,7 @@ synonyms:
   en: [paperback, hardback, textbook]
 keywords:
   it: [enciclopedia, dizionario, vocabolario, atlante, libro tascabile, guida turistica]
-  en: [hardcover book, novel, encyclopedia, dictionary, atlas, softcover]
+  en: [hardcover book, novel, encyclopedia, dictionary, atlas, softcover, guidebook, cookbook]
 frequency: 2
 cases:
   - streamId: paper

@@ -5,7 +5,7 @@ synonyms:
   it: [pupazzo, orsacchiotto]
   en: [teddy bear, stuffed animal]
 keywords:
-  it: [pupazzo di stoffa, Trudi, doudou]
+  it: [pupazzo di stoffa, Trudi, doudou, orsetto]
   en: [plush, cuddly toy, stuffed toy]
 frequency: 2
 cases:

@@ -5,7 +5,7 @@ synonyms:
   it: [pistola ad acqua, spada giocattolo]
   en: [water pistol, toy sword]
 keywords:
-  it: [Nerf, fucile giocattolo]
+  it: [Nerf, fucile giocattolo, pistola di plastica]
   en: [Nerf, squirt gun]
 frequency: 1
 cases:

@@ -15,5 +15,5 @@ cases:
       - it: Non unirlo all'olio motore.
         en: Do not add it to engine oil.
     basis:
-      principle: paint-solvents
+      principle: household-chemicals
 warnings: [never-drain]

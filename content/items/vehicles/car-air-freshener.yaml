@@ -24,4 +24,4 @@ cases:
     streamId: hazardous
     steps: [keep-closed]
     basis:
-      principle: paint-solvents
+      principle: household-chemicals

@@ -6,7 +6,7 @@ synonyms:
   en: [vehicle, scrap car]
 keywords:
   it: [rottamazione, furgone, camper, roulotte, rimorchio, macchina]
-  en: [automobile, van, caravan, trailer, RV, truck, snowmobile]
+  en: [automobile, van, caravan, trailer, RV, truck]
 frequency: 1
 cases:
   - streamId: ask-ama

@@ -16,4 +16,4 @@ cases:
       - it: Anche vuoto, trattiene residui d'olio.
         en: Even when empty, it holds oil residue.
     basis:
-      principle: paint-solvents
+      principle: household-chemicals

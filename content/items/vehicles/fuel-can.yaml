@@ -18,7 +18,7 @@ cases:
       - it: "Tienila chiusa: trattiene vapori e residui."
         en: "Keep it shut: it holds vapour and residue."
     basis:
-      principle: paint-solvents
+      principle: household-chemicals
   - when:
       it: Con carburante
       en: With fuel left

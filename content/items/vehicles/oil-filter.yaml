@@ -15,4 +15,4 @@ cases:
         en: Seal it in a leakproof container.
       - ask-garage
     basis:
-      principle: paint-solvents
+      principle: household-chemicals

@@ -1,13 +1,16 @@
 import { LANGUAGES } from '@dove-va/contract/src/language';
 import type { ContentEntry, ContentReader } from '../content-reader';
 import type { LocalizedText } from '../fields';
+import { FIELD_SEPARATOR, ITEM_SEPARATOR, TERM_SEPARATOR } from '../search/packed-catalogue';
 import type { Basis } from '../sources/source-schema';
 import type { StreamId } from '../streams/stream-id';
+import { listTerms } from './check-duplicate-terms';
 import type { ItemFile } from './item-schema';
 
 /** A result row shows the first step on one line. */
 const MAX_FIRST_STEP_LENGTH = 48;
 const HOME_PICKUP_STREAMS: StreamId[] = ['bulky', 'electricals'];
+const SEPARATORS = [TERM_SEPARATOR, FIELD_SEPARATOR, ITEM_SEPARATOR];
 
 export interface ItemReferences {
   sources: object;
@@ -31,12 +34,25 @@ export function checkBasis(
   else reader.checkReferences(file, 'principle', [basis.principle], principles);
 }
 
-/** Reports the broken references and inconsistent cases of one item. */
+/** Reports each term or condition that contains a separator of the packed catalogue. */
+function checkSeparators(reader: ContentReader, file: string, item: ItemFile): void {
+  for (const language of LANGUAGES) {
+    const conditions = item.cases.flatMap(({ when }) => when?.[language] ?? []);
+    for (const text of [...listTerms(item, language), ...conditions]) {
+      const separator = SEPARATORS.find((character) => text.includes(character));
+      if (separator)
+        reader.reportFault(file, `${language} text "${text}" must not contain "${separator}"`);
+    }
+  }
+}
+
+/** Reports the reserved characters, broken references and inconsistent cases of one item. */
 export function checkItem(
   reader: ContentReader,
   { file, value: item }: ContentEntry<ItemFile>,
   references: ItemReferences,
 ): void {
+  checkSeparators(reader, file, item);
   reader.checkReferences(file, 'part', filterIds(item.parts), references.parts);
   reader.checkReferences(file, 'phrase', filterIds(item.warnings), references.phrases);
   for (const part of item.parts) {

@@ -1,6 +1,7 @@
 import type { ContentReader } from '../content-reader';
 import { localizedListSchema } from '../fields';
 import {
+  brandsSchema,
   packagingCodesSchema,
   qualifiersSchema,
   wordClassesSchema,
@@ -19,6 +20,7 @@ export function loadVocabulary(reader: ContentReader) {
     qualifiers,
     wordClasses: reader.readFile('search/word-classes.yaml', wordClassesSchema),
     wordSynonyms: reader.readFile('search/word-synonyms.yaml', wordSynonymsSchema),
+    brands: reader.readFile('search/brands.yaml', brandsSchema),
     nonWasteWords: reader.readFile('search/non-waste-words.yaml', localizedListSchema),
     packagingCodes: reader.readFile('search/packaging-codes.yaml', packagingCodesSchema),
   };

@@ -66,11 +66,11 @@ export function packCatalogue({
     phraseIds: Object.keys(phrases),
     streams,
     texts: { en: texts.map(({ en }) => en), it: texts.map(({ it }) => it) },
-    vocabulary,
     terms: {
       it: packColumn('it'),
       en: packColumn('en'),
     },
-    ids: items.map(({ id, name }) => (id === deriveItemId(name.en) ? '' : id)),
+    ids: items.map(({ id, name }) => (id === deriveItemId(name.en) ? '' : id)).join(ITEM_SEPARATOR),
+    vocabulary,
   };
 }

@@ -21,8 +21,8 @@ export type PackedCase = [
  * much better. `ids`, `frequencies`, `terms` and `cases` have one entry per item.
  */
 export interface PackedCatalogue extends Pick<Catalogue, 'meta' | 'streams' | 'vocabulary'> {
-  /** '' where the id is `deriveItemId` of the English name. */
-  ids: string[];
+  /** Joined by ITEM_SEPARATOR. An id is '' where it is `deriveItemId` of the English name. */
+  ids: string;
   frequencies: CatalogueItem['frequency'][];
   /** Per item "name|synonyms|keywords|keywords of each case", without empty fields at the end. */
   terms: LocalizedText;

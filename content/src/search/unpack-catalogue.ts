@@ -46,6 +46,7 @@ export function unpackCatalogue(packed: PackedCatalogue): Catalogue {
     };
   }
 
+  const ids = packed.ids.split(ITEM_SEPARATOR);
   const termRows = {
     it: packed.terms.it.split(ITEM_SEPARATOR),
     en: packed.terms.en.split(ITEM_SEPARATOR),
@@ -59,7 +60,7 @@ export function unpackCatalogue(packed: PackedCatalogue): Catalogue {
       unpackCase(packedCase, readTerms(fields, FIRST_CASE_FIELD + caseIndex)),
     );
     return {
-      id: packed.ids[itemIndex] || deriveItemId(name.en),
+      id: ids[itemIndex] || deriveItemId(name.en),
       name,
       synonyms: readTerms(fields, SYNONYMS_FIELD) ?? { it: [], en: [] },
       keywords: readTerms(fields, KEYWORDS_FIELD),

@@ -5,8 +5,12 @@ import { streamIdSchema } from '../streams/stream-schema';
 /** A material or state that a query can name, with the words that name it. */
 const qualifierSchema = z.strictObject({
   /** Qualifiers of one group exclude each other. */
-  group: z.enum(['material', 'origin', 'fill', 'soil', 'size', 'condition', 'power']),
+  group: z.enum(['material', 'origin', 'fill', 'soil', 'size', 'condition', 'power', 'hazard']),
   words: localizedListSchema,
+  /** Words that only suggest the qualifier. They select its case if that is not a kerbside one. */
+  hints: localizedListSchema.optional(),
+  /** The term to suggest when no item fits the qualifier. */
+  fallbackTerm: localizedTextSchema.optional(),
   /** The qualifier that the negation means: "non vuoto" is `full`. */
   opposite: idSchema.optional(),
   /** The qualifier whose case applies when no case has this one. */
@@ -22,12 +26,15 @@ export const wordClassesSchema = z.record(
   z.enum([
     'stop',
     'preposition',
+    'purpose',
+    'relativePronoun',
     'contents',
     'destination',
     'conjunction',
     'negation',
     'neutral',
     'container',
+    'bulkContainer',
     'outerPack',
     'part',
     'shape',
@@ -41,6 +48,10 @@ export const wordSynonymsSchema = z.strictObject({
   it: synonymGroupsSchema,
   en: synonymGroupsSchema,
 });
+
+export const brandsSchema = z.array(
+  z.strictObject({ packTerm: localizedTextSchema.optional(), names: z.array(textSchema).min(1) }),
+);
 
 const packagingCodeSchema = z.strictObject({
   itemId: idSchema,
@@ -58,6 +69,7 @@ export const vocabularySchema = z.strictObject({
   qualifiers: qualifiersSchema,
   wordClasses: wordClassesSchema,
   wordSynonyms: wordSynonymsSchema,
+  brands: brandsSchema,
   nonWasteWords: localizedListSchema,
   packagingCodes: packagingCodesSchema,
 });

@@ -1,5 +1,5 @@
 import type { QueryWord } from './parse-query';
-import { Points } from './points';
+import { Score } from './score';
 import type { Term } from './term';
 
 /** A term that shares words with the query. A mask is a union of the `bit` of query words. */
@@ -13,12 +13,12 @@ export interface Candidate {
   headWord: QueryWord | undefined;
   matchedWordCount: number;
   hasSynonym: boolean;
-  /** The points for the words that the term has and lacks. */
+  /** The score for the words that the term has and lacks. */
   score: number;
 }
 
 export function createCandidate(term: Term): Candidate {
-  const score = term.wordCount * Points.missingTermWord;
+  const score = term.wordCount * Score.missingTermWord;
   return {
     term,
     termMask: 0,
@@ -30,9 +30,9 @@ export function createCandidate(term: Term): Candidate {
   };
 }
 
-function getMatchPoints({ role }: QueryWord, isSynonym: boolean): number {
-  if (role === 'neutral' || (role === 'qualifier' && isSynonym)) return Points.weakWord;
-  return isSynonym ? Points.synonym : Points.termWord;
+function getMatchScore({ role }: QueryWord, isSynonym: boolean): number {
+  if (role === 'neutral' || (role === 'qualifier' && isSynonym)) return Score.relatedWord;
+  return isSynonym ? Score.synonym : Score.termWord;
 }
 
 /** Records that the term's word `form` matches `word`, unless `word` has a match already. */
@@ -46,17 +46,17 @@ export function recordWord(
   candidate.termMask |= word.bit;
   candidate.matchedWordCount++;
   candidate.hasSynonym ||= isSynonym;
-  candidate.score += getMatchPoints(word, isSynonym) - Points.missingTermWord;
+  candidate.score += getMatchScore(word, isSynonym) - Score.missingTermWord;
   if (form === candidate.term.head) candidate.headWord = word;
 }
 
-/** A neutral head earns its points only with the rest of its term: "oggetto di vetro". */
-export function getHeadPoints(candidate: Candidate): number {
+/** A neutral head scores only with the rest of its term: "oggetto di vetro". */
+export function getHeadScore(candidate: Candidate): number {
   const { headWord, term } = candidate;
   if (!headWord?.isHead) return 0;
   const isDistinctive =
     headWord.role !== 'neutral' || (term.wordCount > 1 && isTermComplete(candidate));
-  return isDistinctive ? Points.head : 0;
+  return isDistinctive ? Score.head : 0;
 }
 
 export function hasTermWord({ termMask }: Candidate, { bit }: QueryWord): boolean {

@@ -1,15 +1,15 @@
 import type { CatalogueItem } from '@dove-va/content/src/items/item-schema';
 import {
   createCandidate,
-  getHeadPoints,
+  getHeadScore,
   isTermComplete,
   recordWord,
   type Candidate,
 } from './candidate';
-import { findNumberForms, listGenderForms } from './inflections';
+import { findNumberForms, listDiminutiveBases, listGenderForms } from './inflections';
 import type { Query, QueryWord } from './parse-query';
-import { canNameThing } from './parse-words';
-import { Points } from './points';
+import { isNominal } from './parse-words';
+import { Score } from './score';
 import {
   findTermsWithWord,
   orderIndexes,
@@ -19,7 +19,7 @@ import {
 import type { Term } from './term';
 
 /** Only this many items are examined word by word. */
-const SHORTLIST_LENGTH = 12;
+const MAX_CANDIDATE_COUNT = 12;
 
 /** A word of the index that matches a query word, with the terms that have it. */
 interface Posting {
@@ -31,7 +31,7 @@ interface Posting {
 
 /** Returns the words that are `word`, apart from inflection. */
 function listOwnForms(word: QueryWord, { language, termWords }: LanguageIndex): string[] {
-  const isAdjective = language === 'it' && !word.isHead && !canNameThing(word);
+  const isAdjective = language === 'it' && !word.isHead && !isNominal(word);
   return isAdjective ? listGenderForms(word.text) : findNumberForms(word.text, language, termWords);
 }
 
@@ -41,8 +41,10 @@ function listSynonymForms(
 ): string[] {
   if (word.isNegated) return [];
   if (word.qualifier) return word.isHead ? [] : word.qualifier.forms;
+  const baseNouns = language === 'it' && word.isHead ? listDiminutiveBases(word.text) : [];
   return findNumberForms(word.text, language, lexicon.synonyms)
     .flatMap((form) => lexicon.synonyms.get(form) ?? [])
+    .concat(baseNouns.filter((noun) => !lexicon.qualifiers.has(noun)))
     .flatMap((synonym) => findNumberForms(synonym, language, termWords));
 }
 
@@ -82,7 +84,7 @@ function collectCandidates(postings: Posting[]): Candidate[] {
   }
   candidates.forEach((candidate) => {
     candidate.itemMask = itemMasks.get(candidate.term.item) ?? 0;
-    candidate.score += getHeadPoints(candidate);
+    candidate.score += getHeadScore(candidate);
   });
   return Array.from(candidates.values());
 }
@@ -93,24 +95,34 @@ function countBits(mask: number): number {
   return count;
 }
 
+/** Beside another noun, a shape identifies nothing: "corrugated board" is no "emery board". */
+function getNominalMask(words: QueryWord[]): number {
+  const isShape = (word: QueryWord) => word.nounClass === 'shape';
+  const hasOtherNoun = words.some((word) => word.role === 'noun' && word.isKnown && !isShape(word));
+  return words
+    .filter((word) => isNominal(word) && !(hasOtherNoun && isShape(word)))
+    .reduce((mask, { bit }) => mask | bit, 0);
+}
+
 /** Returns the best term of each of the items that share most with the query. */
 export function findCandidates(query: Query, index: SearchIndex): Candidate[] {
-  const thingMask = query.words.filter(canNameThing).reduce((mask, { bit }) => mask | bit, 0);
-  const bestByItem = new Map<CatalogueItem, { candidate: Candidate; estimate: number }>();
+  const nominalMask = getNominalMask(query.words);
+  const bestByItem = new Map<CatalogueItem, { candidate: Candidate; estimatedScore: number }>();
   collectCandidates(listPostings(query, index)).forEach((candidate) => {
     const { term, termMask, itemMask, headWord, score } = candidate;
-    const matchedThingMask = termMask & thingMask;
-    const isRelevant = matchedThingMask === thingMask || (matchedThingMask !== 0 && headWord);
+    const matchedNominalMask = termMask & nominalMask;
+    const isRelevant = matchedNominalMask === nominalMask || (matchedNominalMask !== 0 && headWord);
     if (!isRelevant) return;
     // Any further word may be explained for a complete term; otherwise only the item's own words.
     const explainableMask =
-      (isTermComplete(candidate) ? thingMask : itemMask & thingMask) & ~termMask;
-    const estimate = score + countBits(explainableMask) * Points.itemWord;
+      (isTermComplete(candidate) ? nominalMask : itemMask & nominalMask) & ~termMask;
+    const estimatedScore = score + countBits(explainableMask) * Score.itemWord;
     const best = bestByItem.get(term.item);
-    if (!best || estimate > best.estimate) bestByItem.set(term.item, { candidate, estimate });
+    if (!best || estimatedScore > best.estimatedScore)
+      bestByItem.set(term.item, { candidate, estimatedScore });
   });
   return Array.from(bestByItem.values())
-    .sort((a, b) => b.estimate - a.estimate)
-    .slice(0, SHORTLIST_LENGTH)
+    .sort((a, b) => b.estimatedScore - a.estimatedScore)
+    .slice(0, MAX_CANDIDATE_COUNT)
     .map(({ candidate }) => candidate);
 }

@@ -44,6 +44,8 @@ const NUMBER_ENDINGS: Record<Language, EndingPair[]> = {
 const ITALIAN_ENDING = /h?[aeio]$/;
 const ITALIAN_ADJECTIVE_IN_E = /(le|nte|de|ne|re)$/;
 const ITALIAN_SIZE_SUFFIX = /(ic|c|ol)?(in|ett|ell|on|ott|ucci|acci)[aeio]$/;
+const ITALIAN_DIMINUTIVE_SUFFIX = /(?:in|ett)([aeio])$/;
+const PARTICIPLE = { it: /.{3}[aiu]t[aeio]$/, en: /.{3}ed$/ };
 
 function swapNumberEndings(word: string, language: Language): string[] {
   if (word.length < MIN_INFLECTED_LENGTH) return [];
@@ -105,4 +107,16 @@ export function listBaseNouns(word: string): string[] {
   const stem = word.replace(ITALIAN_SIZE_SUFFIX, '');
   if (stem === word || stem.length < MIN_INFLECTED_LENGTH) return [];
   return listGenderForms(`${stem}o`);
+}
+
+/** Returns "forchette" for "forchettine", and "bicchiero" and "bicchiere" for "bicchierino". */
+export function listDiminutiveBases(word: string): string[] {
+  const base = word.replace(ITALIAN_DIMINUTIVE_SUFFIX, '$1');
+  if (base === word || base.length <= MIN_INFLECTED_LENGTH) return [];
+  return base.endsWith('o') ? [base, `${base.slice(0, -1)}e`] : [base];
+}
+
+/** Returns true if `word` has the ending of a regular past participle. */
+export function isParticiple(word: string, language: Language): boolean {
+  return PARTICIPLE[language].test(word);
 }

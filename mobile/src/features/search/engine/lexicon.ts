@@ -4,12 +4,14 @@ import type {
   WordClass,
 } from '@dove-va/content/src/search/vocabulary-schema';
 import type { Language } from '@dove-va/contract/src/language';
-import { normalizeText } from '@dove-va/contract/src/normalize-text';
 import { listModifierForms, listNounForms } from './inflections';
+import { normalizeTerm } from './normalize-term';
 
 const FUNCTION_CLASSES = [
   'stop',
   'preposition',
+  'purpose',
+  'relativePronoun',
   'contents',
   'destination',
   'conjunction',
@@ -31,7 +33,12 @@ export interface Lexicon {
   functionWords: Map<string, FunctionClass>;
   qualifiers: Map<string, Qualifier>;
   qualifiersById: Map<string, Qualifier>;
+  /** The ids of the qualifiers that a word hints at. */
+  hints: Map<string, string[]>;
   neutralWords: Set<string>;
+  /** The term for the usual pack of each brand; '' for a brand of many products. */
+  brands: Map<string, string>;
+  bulkContainers: Set<string>;
   nounClasses: Map<string, NounClass>;
   /** Not inflected: look words up with `findNumberForms`. */
   nonWasteWords: Set<string>;
@@ -40,21 +47,31 @@ export interface Lexicon {
 }
 
 export function isPreposition(functionClass: FunctionClass | undefined): boolean {
-  return functionClass === 'preposition' || functionClass === 'contents';
+  return (
+    functionClass === 'preposition' || functionClass === 'purpose' || functionClass === 'contents'
+  );
 }
 
 function indexSynonyms(groups: string[][]): Map<string, string[]> {
   const synonyms = new Map<string, string[]>();
   for (const group of groups) {
-    const words = group.map(normalizeText);
+    const words = group.map(normalizeTerm);
     for (const word of words) synonyms.set(word, words.concat(synonyms.get(word) ?? []));
   }
   return synonyms;
 }
 
+function indexBrands({ brands }: Vocabulary, language: Language): Map<string, string> {
+  const packTerms = new Map<string, string>();
+  for (const { names, packTerm } of brands) {
+    for (const name of names) packTerms.set(normalizeTerm(name), packTerm?.[language] ?? '');
+  }
+  return packTerms;
+}
+
 export function buildLexicon(vocabulary: Vocabulary, language: Language): Lexicon {
   const listWords = (wordClass: WordClass) =>
-    vocabulary.wordClasses[wordClass][language].map(normalizeText);
+    vocabulary.wordClasses[wordClass][language].map(normalizeTerm);
   const inflectNoun = (word: string) => listNounForms(word, language);
   const inflectModifier = (word: string) => listModifierForms(word, language);
 
@@ -70,11 +87,14 @@ export function buildLexicon(vocabulary: Vocabulary, language: Language): Lexico
 
   const qualifiers = new Map<string, Qualifier>();
   const qualifiersById = new Map<string, Qualifier>();
+  const hints = new Map<string, string[]>();
   for (const [id, definition] of Object.entries(vocabulary.qualifiers)) {
-    const forms = definition.words[language].map(normalizeText).flatMap(inflectModifier);
+    const forms = definition.words[language].map(normalizeTerm).flatMap(inflectModifier);
     const qualifier = { id, forms, ...definition };
     qualifiersById.set(id, qualifier);
     for (const form of forms) qualifiers.set(form, qualifier);
+    const hintForms = definition.hints?.[language].map(normalizeTerm).flatMap(inflectModifier);
+    for (const form of hintForms ?? []) hints.set(form, [id, ...(hints.get(form) ?? [])]);
   }
 
   return {
@@ -82,8 +102,11 @@ export function buildLexicon(vocabulary: Vocabulary, language: Language): Lexico
     qualifiers,
     qualifiersById,
     neutralWords: new Set(listWords('neutral').flatMap(inflectModifier)),
+    hints,
+    brands: indexBrands(vocabulary, language),
+    bulkContainers: new Set(listWords('bulkContainer').flatMap(inflectNoun)),
     nounClasses,
-    nonWasteWords: new Set(vocabulary.nonWasteWords[language].map(normalizeText)),
+    nonWasteWords: new Set(vocabulary.nonWasteWords[language].map(normalizeTerm)),
     synonyms: indexSynonyms(vocabulary.wordSynonyms[language]),
   };
 }
@@ -96,7 +119,7 @@ export function listVocabularyWords(
   return Object.values(qualifiers)
     .flatMap(({ words }) => words[language])
     .concat(wordClasses.neutral[language], wordClasses.preposition[language])
-    .map(normalizeText)
+    .map(normalizeTerm)
     .filter((word) => !word.includes(' '));
 }
 

@@ -3,6 +3,7 @@ import { rankMatches, Tier, type Match } from './match';
 import { matchOneEdit, matchText } from './match-text';
 import { matchWords } from './match-words';
 import { isNonWasteQuery, parseQuery, type Query } from './parse-query';
+import { isNominal } from './parse-words';
 import { correctUnknownWords, generalizeHead, joinCompounds } from './rewrite-query';
 import type { LanguageIndex, SearchIndex } from './search-index';
 import type { Correction } from './spelling';
@@ -19,11 +20,14 @@ function matchRewrites(rewrites: Correction[], language: Language, index: Search
   return rewrites.flatMap(({ text, isUncertain }) => {
     const query = parseQuery(text, index, language);
     if (isNonWasteQuery(query, index)) return [];
-    return matchWords(query, index).map((match) => ({
-      ...match,
-      tier: Tier.words,
-      isApproximate: match.isApproximate || isUncertain,
-    }));
+    // An uncertain rewrite that also matches only approximately is a coincidence.
+    return matchWords(query, index)
+      .filter((match) => !isUncertain || isConfident(match))
+      .map((match) => ({
+        ...match,
+        tier: Tier.words,
+        isApproximate: match.isApproximate || isUncertain,
+      }));
   });
 }
 
@@ -55,6 +59,21 @@ function isConfident(match: Match): boolean {
   return !match.isApproximate;
 }
 
+/**
+ * Returns true for "destino" and "cestino": no noun of the query is in the catalogue, and an
+ * uncertain correction reaches neither an item's name nor a term with the same initial.
+ */
+function isCoincidence({ term, isApproximate }: Match, { words }: Query): boolean {
+  if (!isApproximate || (term.isName && term.wordCount === 1)) return false;
+  return words
+    .filter(isNominal)
+    .every(
+      (word) =>
+        word.isNonWaste ||
+        (!word.isKnown && word.text[0] !== term.text[0] && word.text[0] !== term.head[0]),
+    );
+}
+
 /** Runs the matchers from the strictest to the loosest, and stops once the query is understood. */
 function collectMatches(
   query: Query,
@@ -65,8 +84,8 @@ function collectMatches(
   const texts = Array.from(new Set([query.text, stripQuestion(query)]));
   const matches = texts.flatMap((text) => matchText(text, index, language, itemLimit));
   const isPartOfTerm = matches.some(({ tier }) => tier <= Tier.substring);
-  const isHalfTyped = isPartOfTerm && query.words.some((word) => !word.isKnown);
-  if (!isHalfTyped) matches.push(...matchWords(query, index));
+  const hasPartialWord = isPartOfTerm && query.words.some((word) => !word.isKnown);
+  if (!hasPartialWord) matches.push(...matchWords(query, index));
 
   if (isNonWasteQuery(query, index) && !isStartOfOtherWord(query, matches, language)) {
     return filterNonWasteMatches(matches, query.text, index[language]);
@@ -74,10 +93,20 @@ function collectMatches(
   if (matches.some(({ tier }) => tier <= Tier.substring)) return matches;
 
   const corrections = [...joinCompounds(query, index), ...correctUnknownWords(query, index)];
-  matches.push(...matchOneEdit(query, index), ...matchRewrites(corrections, query.language, index));
-  if (matches.some(isConfident)) return matches;
+  const correctedMatches = [
+    ...matchOneEdit(query, index),
+    ...matchRewrites(corrections, query.language, index),
+  ].filter((match) => !isCoincidence(match, query));
+  // A certain correction may reveal a danger, so its suggestions replace those of the typed text.
+  const isCorrected =
+    corrections.some(({ isUncertain }) => !isUncertain) && correctedMatches.length > 0;
+  const allMatches = [
+    ...matches.filter((match) => !isCorrected || isConfident(match)),
+    ...correctedMatches,
+  ];
+  if (allMatches.some(isConfident)) return allMatches;
   const genericMatches = matchRewrites(generalizeHead(query), query.language, index);
-  return [...rankMatches(genericMatches, language).slice(0, 1), ...matches];
+  return [...rankMatches(genericMatches, language).slice(0, 1), ...allMatches];
 }
 
 /** Returns the best match of each item for `rawText`, best first. */

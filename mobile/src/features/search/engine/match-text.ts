@@ -2,7 +2,13 @@ import type { Language } from '@dove-va/contract/src/language';
 import { findLines, LINE_START } from './line-list';
 import { Tier, type Match } from './match';
 import { isKnownWord, type Query } from './parse-query';
-import { findTerm, orderIndexes, type LanguageIndex, type SearchIndex } from './search-index';
+import {
+  findTerm,
+  findTermsWithWord,
+  orderIndexes,
+  type LanguageIndex,
+  type SearchIndex,
+} from './search-index';
 import { findCorrections } from './spelling';
 import type { Term } from './term';
 
@@ -16,10 +22,22 @@ const LINES_PER_RESULT = 3;
 /** Above any score of an inflected match. The longer of two literal matches wins. */
 const LITERAL_SCORE = 1000;
 
-type Placement = Pick<Match, 'tier' | 'score' | 'isApproximate'>;
+type MatchRank = Pick<Match, 'tier' | 'score' | 'isApproximate'>;
+
+/** Returns true for "hypodermic", which one item has, and false for "hot". */
+function isUniqueToItem(word: string, index: LanguageIndex): boolean {
+  return findTermsWithWord(word, index).every(
+    ({ item }, _, [firstTerm]) => item === firstTerm?.item,
+  );
+}
 
 /** Classifies the occurrence of `text` in `term`. */
-function classifyOccurrence(text: string, term: Term, isLastWordComplete: boolean): Placement {
+function classifyOccurrence(
+  text: string,
+  term: Term,
+  isLastWordComplete: boolean,
+  index: LanguageIndex,
+): MatchRank {
   if (term.text === text)
     return { tier: Tier.exact, score: LITERAL_SCORE + text.length, isApproximate: false };
   const paddedTermText = ` ${term.text} `;
@@ -29,7 +47,9 @@ function classifyOccurrence(text: string, term: Term, isLastWordComplete: boolea
     return { tier: Tier.fragment, score: Number(offset === 0), isApproximate: true };
   }
   if (isLastWordComplete && !` ${text} `.includes(` ${term.head} `)) {
-    return { tier: Tier.modifier, score: 0, isApproximate: offset > 0 && !text.includes(' ') };
+    const isConfident =
+      text.includes(' ') || (offset === 0 && (term.isName || isUniqueToItem(text, index)));
+    return { tier: Tier.modifier, score: 0, isApproximate: !isConfident };
   }
   return {
     tier: offset === 0 ? Tier.prefix : Tier.substring,
@@ -71,6 +91,7 @@ export function matchText(
       text,
       term,
       isComplete[language] || isComplete[term.language],
+      languageIndex,
     );
     if (tier !== Tier.exact && confidentItemIds.has(term.item.id)) return;
     matches.set(term, { term, caseIndex: term.caseIndex, tier, score, isApproximate });
@@ -96,7 +117,7 @@ export function matchOneEdit({ text, words, language }: Query, index: SearchInde
   return orderIndexes(index, language).flatMap((languageIndex) =>
     findCorrections(languageIndex.termList, text).flatMap((correction) => {
       const term = findTerm(correction.text, languageIndex);
-      if (!term) return [];
+      if (!term || (correction.isUncertain && term.language !== language)) return [];
       const differsInSpacing = correction.text.replaceAll(' ', '') === text.replaceAll(' ', '');
       const isOtherWord = hasOnlyRealWords && !differsInSpacing;
       return {

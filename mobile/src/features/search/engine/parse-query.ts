@@ -1,10 +1,11 @@
 import type { StreamId } from '@dove-va/content/src/streams/stream-id';
 import type { Language } from '@dove-va/contract/src/language';
 import { normalizeText } from '@dove-va/contract/src/normalize-text';
+import { expandBrand } from './expand-brand';
 import { findNumberForms } from './inflections';
 import type { Lexicon, NounClass } from './lexicon';
 import {
-  canNameThing,
+  isNominal,
   isVocabularyEntry,
   parseWords,
   tokenizeText,
@@ -21,8 +22,9 @@ export interface QueryWord extends ParsedWord {
   bit: number;
   /** True if the word may be the one that says what the thing is. */
   isHead: boolean;
-  /** True if the catalogue or the vocabulary has it, so that it is neither a typo nor half typed. */
+  /** True if the catalogue or the vocabulary has it: it is neither a typo nor a prefix. */
   isKnown: boolean;
+  isNonWaste: boolean;
   nounClass: NounClass | undefined;
   isDangerous: boolean;
   /** The stream of the item that the word names by itself. */
@@ -47,6 +49,7 @@ export function isKnownWord(word: string, index: LanguageIndex): boolean {
   return (
     index.termWords.has(word) ||
     isVocabularyEntry(word, index.lexicon) ||
+    index.lexicon.brands.has(word) ||
     findNumberForms(word, index.language, index.termWords).length > 0 ||
     isNonWasteWord(word, index)
   );
@@ -54,8 +57,8 @@ export function isKnownWord(word: string, index: LanguageIndex): boolean {
 
 /** Returns true if the query has nouns, and all of them are everyday words that name no waste. */
 export function isNonWasteQuery({ tokens, words, language }: Query, index: SearchIndex): boolean {
-  const things = words.filter(canNameThing).map(({ text }) => text);
-  const nouns = things.length > 0 ? things : tokens;
+  const nominals = words.some(isNominal) ? words.filter(isNominal) : words;
+  const nouns = nominals.length > 0 ? nominals.map(({ text }) => text) : tokens;
   return (
     nouns.some((text) => isNonWasteWord(text, index[language])) &&
     nouns.every((text) => isNonWasteWord(text, index.it) || isNonWasteWord(text, index.en))
@@ -75,12 +78,18 @@ function findHeads(words: ParsedWord[], language: Language, lexicon: Lexicon): S
   for (const word of subjectWords) {
     if (completedEntries.has(word.entryIndex)) continue;
     heads.add(word);
-    if (canNameThing(word)) completedEntries.add(word.entryIndex);
+    if (isNominal(word)) completedEntries.add(word.entryIndex);
   }
 
   // Dictionaries file a pack under its contents: "yogurt (vasetto)".
-  const asideNoun = words.find((word) => word.position === 'aside' && word.role === 'noun');
-  if (asideNoun && lexicon.nounClasses.has(asideNoun.text)) heads.add(asideNoun);
+  const parenthesisNoun = words.find(
+    (word) => word.position === 'parenthesis' && word.role === 'noun',
+  );
+  if (!parenthesisNoun || !lexicon.nounClasses.has(parenthesisNoun.text)) return heads;
+  // After a number the pack is a unit of measure: "calcinacci (3 sacchi)".
+  const previousWord = words[words.indexOf(parenthesisNoun) - 1];
+  if (previousWord?.position !== 'parenthesis' || previousWord.role !== 'neutral')
+    heads.add(parenthesisNoun);
   return heads;
 }
 
@@ -96,13 +105,22 @@ function detectLanguage(
   return otherCount > ownCount ? otherIndex.language : interfaceLanguage;
 }
 
-/** Appends the qualifier `full` to a query such as "blister con pastiglie". */
+/** Returns `electric` for "torcia", `dirty` for "mozzarella" and `full` for "pastiglie". */
+function getImpliedQualifierId(contents: string, index: LanguageIndex): string {
+  const streamId = findOwnStream(contents, index);
+  if (streamId === 'electricals' || streamId === 'batteries') return 'electric';
+  if (streamId === 'organic') return 'dirty';
+  return isDangerousWord(contents, index) ? 'full' : '';
+}
+
+/** Appends the qualifier that the contents imply in a query such as "blister con pastiglie". */
 function addImpliedQualifier(words: ParsedWord[], index: LanguageIndex): ParsedWord[] {
-  const contents = words.find(
-    (word) => word.isContents && word.role === 'noun' && isDangerousWord(word.text, index),
-  );
-  const qualifier = index.lexicon.qualifiersById.get('full');
-  return contents ? [...words, { ...contents, text: '', role: 'qualifier', qualifier }] : words;
+  for (const word of words) {
+    if (!word.isContents || word.role !== 'noun') continue;
+    const qualifier = index.lexicon.qualifiersById.get(getImpliedQualifierId(word.text, index));
+    if (qualifier) return [...words, { ...word, text: '', role: 'qualifier', qualifier }];
+  }
+  return words;
 }
 
 export function parseQuery(
@@ -110,10 +128,11 @@ export function parseQuery(
   index: SearchIndex,
   interfaceLanguage: Language,
 ): Query {
-  const tokens = tokenizeText(rawText);
-  const language = detectLanguage(tokens, index, interfaceLanguage);
+  const typedTokens = tokenizeText(rawText);
+  const language = detectLanguage(typedTokens, index, interfaceLanguage);
   const languageIndex = index[language];
   const { lexicon } = languageIndex;
+  const tokens = expandBrand(typedTokens, languageIndex);
 
   const parsedWords = addImpliedQualifier(
     parseWords(tokens, lexicon).slice(0, MAX_WORD_COUNT),
@@ -127,6 +146,7 @@ export function parseQuery(
       bit: 1 << wordIndex,
       isHead: heads.has(word),
       isKnown: !isNoun || isKnownWord(word.text, languageIndex),
+      isNonWaste: isNoun && isNonWasteWord(word.text, languageIndex),
       nounClass: word.isNegated ? undefined : lexicon.nounClasses.get(word.text),
       isDangerous: isNoun && isDangerousWord(word.text, languageIndex),
       ownStreamId: isNoun ? findOwnStream(word.text, languageIndex) : undefined,

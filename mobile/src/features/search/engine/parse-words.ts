@@ -1,13 +1,13 @@
 import { normalizeText } from '@dove-va/contract/src/normalize-text';
 import { isPreposition, type FunctionClass, type Lexicon, type Qualifier } from './lexicon';
 
-type Marker = FunctionClass | 'asideStart' | 'asideEnd';
+type Marker = FunctionClass | 'parenthesisStart' | 'parenthesisEnd';
 
-const PUNCTUATION = /([()[\],;/&+:]|\s[-–]\s)/;
+const PUNCTUATION = /([()[\],;/&+:]|[-–]\s)/;
 const PUNCTUATION_MARKERS = new Map<string, Marker>([
   ...[...',;/&+'].map((mark) => [mark, 'conjunction'] as const),
-  ...[...'([-–:'].map((mark) => [mark, 'asideStart'] as const),
-  ...[...')]'].map((mark) => [mark, 'asideEnd'] as const),
+  ...[...'([-–:'].map((mark) => [mark, 'parenthesisStart'] as const),
+  ...[...')]'].map((mark) => [mark, 'parenthesisEnd'] as const),
 ]);
 const NEUTRAL_MEANING = { role: 'neutral', qualifier: undefined } as const;
 /** Quantities and model codes: "500ml", "e27", "c". */
@@ -23,13 +23,18 @@ export interface ParsedWord {
   isNegated: boolean;
   /** True after "con": the thing still holds what the word names. */
   isContents: boolean;
-  /** `subject`: before any preposition. `aside`: in brackets, or listed after a complement. */
-  position: 'subject' | 'complement' | 'aside';
+  /** True after "per" or "del": the word says what the thing is for or belongs to. */
+  isPurpose: boolean;
+  /**
+   * `subject`: before any preposition. `clause`: in a relative clause. `parenthesis`: in brackets,
+   * or listed after a complement.
+   */
+  position: 'subject' | 'complement' | 'clause' | 'parenthesis';
   /** The index of the list entry that holds the word: 1 for "riviste" in "giornali e riviste". */
   entryIndex: number;
 }
 
-interface ParserState extends Pick<ParsedWord, 'position' | 'entryIndex'> {
+interface ParserState extends Pick<ParsedWord, 'position' | 'entryIndex' | 'isPurpose'> {
   words: ParsedWord[];
   hasSubject: boolean;
   /** The marker that applies to the next word. */
@@ -54,11 +59,15 @@ function readPhrase(tokens: string[], start: number, lexicon: Lexicon): string[]
   return tokens.slice(start, start + 1);
 }
 
+function isNeutralEntry(phrase: string, { neutralWords, brands }: Lexicon): boolean {
+  return neutralWords.has(phrase) || brands.get(phrase) === '';
+}
+
 export function isVocabularyEntry(phrase: string, lexicon: Lexicon): boolean {
   return (
     lexicon.functionWords.has(phrase) ||
     lexicon.qualifiers.has(phrase) ||
-    lexicon.neutralWords.has(phrase)
+    isNeutralEntry(phrase, lexicon)
   );
 }
 
@@ -70,7 +79,7 @@ function classifyPhrase(
   const stated = lexicon.qualifiers.get(phrase);
   const qualifier = isNegated ? lexicon.qualifiersById.get(stated?.opposite ?? '') : stated;
   if (qualifier) return { role: 'qualifier', qualifier };
-  const isNeutral = isNegated || lexicon.neutralWords.has(phrase) || NUMBER_OR_LETTER.test(phrase);
+  const isNeutral = isNegated || isNeutralEntry(phrase, lexicon) || NUMBER_OR_LETTER.test(phrase);
   return { role: isNeutral ? 'neutral' : 'noun', qualifier };
 }
 
@@ -78,17 +87,23 @@ function classifyPhrase(
 function applyMarker(state: ParserState, marker: Marker): void {
   // In "non è vuota" the verb, once normalized, looks like the conjunction "e".
   if (state.pendingMarker === 'negation' && marker === 'conjunction') return;
-  if (marker === 'asideStart') {
-    if (state.hasSubject) state.position = 'aside';
-  } else if (marker === 'asideEnd') {
-    if (state.position === 'aside') state.position = 'complement';
-  } else if (marker === 'conjunction') {
-    if (state.position !== 'subject') state.position = 'aside';
-    else if (state.hasSubject) state.entryIndex++;
-  } else if (isPreposition(marker) && state.position === 'subject' && state.hasSubject) {
-    state.position = 'complement';
+  if (marker === 'relativePronoun') {
+    if (state.hasSubject) state.position = 'clause';
+    return;
   }
-  if (marker !== 'stop' && marker !== 'preposition') state.pendingMarker = marker;
+  if (marker === 'parenthesisStart') {
+    if (state.hasSubject) state.position = 'parenthesis';
+  } else if (marker === 'parenthesisEnd') {
+    if (state.position === 'parenthesis') state.position = 'complement';
+  } else if (marker === 'conjunction') {
+    if (state.position === 'complement') state.position = 'parenthesis';
+    else if (state.position === 'subject' && state.hasSubject) state.entryIndex++;
+  } else if (isPreposition(marker) && state.hasSubject) {
+    state.isPurpose = marker === 'purpose';
+    if (state.position === 'subject') state.position = 'complement';
+  }
+  if (marker !== 'stop' && marker !== 'preposition' && marker !== 'purpose')
+    state.pendingMarker = marker;
 }
 
 /** Returns true for "tessuto" in "borsa in pelle o tessuto": the first alternative decides. */
@@ -97,21 +112,30 @@ function isAlternative(
   { words, position, pendingMarker }: ParserState,
 ): boolean {
   const group = words[words.length - 1]?.qualifier?.group;
-  const isListed = pendingMarker === 'conjunction' && position === 'aside';
+  const isListed = pendingMarker === 'conjunction' && position === 'parenthesis';
   return isListed && group === qualifier?.group && (group === 'material' || group === 'size');
 }
 
 function appendPhrase(state: ParserState, phraseTokens: string[], lexicon: Lexicon): void {
-  const { position, entryIndex, pendingMarker } = state;
+  const { position, entryIndex, isPurpose, pendingMarker } = state;
   const isNegated = pendingMarker === 'negation';
   const isContents = pendingMarker === 'contents';
   const meaning = classifyPhrase(phraseTokens.join(' '), isNegated, lexicon);
   const { role, qualifier } = isAlternative(meaning.qualifier, state) ? NEUTRAL_MEANING : meaning;
   for (const text of phraseTokens) {
     if (lexicon.functionWords.has(text)) continue;
-    state.words.push({ text, role, qualifier, isNegated, isContents, position, entryIndex });
+    state.words.push({
+      text,
+      role,
+      qualifier,
+      isNegated,
+      isContents,
+      isPurpose,
+      position,
+      entryIndex,
+    });
   }
-  state.hasSubject ||= canNameThing(meaning);
+  state.hasSubject ||= isNominal(meaning);
 }
 
 /** Drops the function words of `tokens`, and gives every other word its role and position. */
@@ -120,6 +144,7 @@ export function parseWords(tokens: string[], lexicon: Lexicon): ParsedWord[] {
     words: [],
     position: 'subject',
     entryIndex: 0,
+    isPurpose: false,
     hasSubject: false,
     pendingMarker: undefined,
   };
@@ -140,6 +165,10 @@ export function parseWords(tokens: string[], lexicon: Lexicon): ParsedWord[] {
 }
 
 /** Returns true for a noun or a material, and false for a state such as "vuoto". */
-export function canNameThing({ role, qualifier }: Pick<ParsedWord, 'role' | 'qualifier'>): boolean {
+export function isNominal({ role, qualifier }: Pick<ParsedWord, 'role' | 'qualifier'>): boolean {
   return role === 'noun' || qualifier?.group === 'material';
+}
+
+export function hasQualifier(words: ParsedWord[], qualifierId: string): boolean {
+  return words.some(({ qualifier }) => qualifier?.id === qualifierId);
 }

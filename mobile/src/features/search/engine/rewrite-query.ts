@@ -7,13 +7,21 @@ import {
   type LanguageIndex,
   type SearchIndex,
 } from './search-index';
-import { findCorrections, type Correction } from './spelling';
+import {
+  findCorrections,
+  findPairOmissions,
+  listStandardSpellings,
+  type Correction,
+} from './spelling';
 
 /** Each rewrite costs one search by words. */
 const MAX_REPLACEMENT_COUNT = 2;
 const MAX_UNKNOWN_WORD_COUNT = 2;
 /** A shorter half-typed word has too many completions, so it is left out instead. */
 const MIN_COMPLETED_LENGTH = 3;
+
+/** From this length, a typo in the other grammatical number of a word is no coincidence. */
+const MIN_CERTAIN_INFLECTED_LENGTH = 8;
 
 const GENERIC_NOUN = { it: 'oggetto', en: 'object' };
 
@@ -22,7 +30,7 @@ function replaceToken({ tokens }: Query, oldToken: string, newToken: string): st
 }
 
 /** Returns the corrections that occur in the most terms. */
-function selectCommonest(corrections: Correction[], index: LanguageIndex): Correction[] {
+function selectFrequentCorrections(corrections: Correction[], index: LanguageIndex): Correction[] {
   if (corrections.length <= MAX_REPLACEMENT_COUNT) return corrections;
   const countTerms = ({ text }: Correction) => findTermsWithWord(text, index).length;
   return [...corrections]
@@ -38,16 +46,21 @@ function listCompletions(word: string, { wordList }: LanguageIndex): Correction[
 /** Returns what the unknown `word` may stand for, from the likeliest source that has anything. */
 function listReplacements(
   { text: word, isHead }: QueryWord,
-  mayBeHalfTyped: boolean,
+  mayBePrefix: boolean,
   index: LanguageIndex,
 ): Correction[] {
+  const standardForms =
+    index.language === 'it'
+      ? listStandardSpellings(word).filter((form) => index.termWords.has(form))
+      : [];
+  if (standardForms.length > 0) return standardForms.map((text) => ({ text, isUncertain: false }));
   const genderForms =
     index.language === 'it'
       ? listGenderForms(word).filter((form) => index.termWords.has(form))
       : [];
   // Another gender of an adjective is the same word; of a head noun, it is a different thing.
   if (genderForms.length > 0) return genderForms.map((text) => ({ text, isUncertain: isHead }));
-  const completions = mayBeHalfTyped ? listCompletions(word, index) : [];
+  const completions = mayBePrefix ? listCompletions(word, index) : [];
   if (completions.length > 0) return completions;
   const corrections = findCorrections(index.wordList, word);
   if (corrections.length > 0) return corrections;
@@ -58,16 +71,20 @@ function listReplacements(
   return listNounForms(word, index.language)
     .slice(1)
     .flatMap((form) => findCorrections(index.wordList, form))
-    .map(({ text }) => ({ text, isUncertain: true }));
+    .map(({ text, isUncertain }) => ({
+      text,
+      isUncertain: isUncertain || word.length < MIN_CERTAIN_INFLECTED_LENGTH,
+    }))
+    .concat(findPairOmissions(index.wordList, word));
 }
 
 function replaceUnknownWord(word: QueryWord, query: Query, index: SearchIndex): Correction[] {
   const { tokens, words, language } = query;
-  const mayBeHalfTyped = words.length > 1 && word.text === tokens[tokens.length - 1];
+  const mayBePrefix = words.length > 1 && word.text === tokens[tokens.length - 1];
   for (const languageIndex of orderIndexes(index, language)) {
-    const replacements = listReplacements(word, mayBeHalfTyped, languageIndex);
+    const replacements = listReplacements(word, mayBePrefix, languageIndex);
     if (replacements.length === 0) continue;
-    return selectCommonest(replacements, languageIndex).map(({ text, isUncertain }) => ({
+    return selectFrequentCorrections(replacements, languageIndex).map(({ text, isUncertain }) => ({
       text: replaceToken(query, word.text, text),
       isUncertain: isUncertain || languageIndex.language !== language,
     }));
@@ -101,10 +118,14 @@ export function joinCompounds({ tokens, language }: Query, index: SearchIndex): 
 
 /**
  * Returns the query with "oggetto" for its head, so that the material decides. That is certain
- * only if the head is a mere shape: "barra di ferro".
+ * only if the head is a mere shape: "barra di ferro". The `fallbackTerm` of a qualifier such as
+ * `electric` replaces the whole query.
  */
 export function generalizeHead(query: Query): Correction[] {
   const { words, language } = query;
+  const fallbackTerm = words.find(({ qualifier }) => qualifier?.fallbackTerm)?.qualifier
+    ?.fallbackTerm;
+  if (fallbackTerm) return [{ text: fallbackTerm[language], isUncertain: true }];
   const head = words.find((word) => word.isHead && word.role === 'noun');
   if (!head || words.length === 1) return [];
   const isShape = head.nounClass === 'shape';

@@ -102,7 +102,7 @@ describe('spelling', () => {
     ['a different first letter', 'zampadina', ['~bulb']],
     ['a noun of the other gender', 'pesca', ['~fish']],
     ['a diminutive', 'vetrino', ['~glass']],
-  ])('doubts %s', (_, query, expectedResults) => {
+  ])('marks as approximate %s', (_, query, expectedResults) => {
     expect(search(query)).toEqual(expectedResults);
   });
 
@@ -118,7 +118,7 @@ describe('spelling', () => {
     expect(searchSheets('fogli')).toEqual(['sheet', '~leaves']);
   });
 
-  test('doubts a longer word that a complete word only happens to start', () => {
+  test('marks as approximate a longer word that a complete word only happens to start', () => {
     expect(createSearch(['battery', 'Pila'], ['pilates', 'Pilates'])('pila')).toEqual([
       'battery',
       '~pilates',
@@ -143,19 +143,20 @@ describe('the head noun', () => {
     ['comes before an English preposition', 'battery of the charger', 'battery'],
     ['is a part whatever it belongs to', "tappo dell'acetone", 'cap'],
     ['is the container of harmless contents', 'flacone di maionese', 'bottle'],
-    ['gives way to dangerous contents', 'flacone di acetone', 'solvent'],
-    ['gives way to contents that are still there', 'flacone pieno di maionese', 'sauce'],
-    ['is doubted as the outer pack of dangerous contents', 'scatola di acetone', '~box'],
+    ['ranks below dangerous contents', 'flacone di acetone', 'solvent'],
+    ['ranks below contents that are still there', 'flacone pieno di maionese', 'sauce'],
+    ['is approximate as the outer pack of dangerous contents', "scatola dell'acetone", '~box'],
+    ['ranks below dangerous contents that it may still hold', 'scatola di acetone', '~solvent'],
     ['may stand in brackets', 'MAIONESE (flacone)', 'bottle'],
   ])('%s', (_, query, expectedResult) => {
     expect(search(query)[0]).toBe(expectedResult);
   });
 
-  test('doubts a term that has the query only as a modifier', () => {
+  test('marks as approximate a term that has the query only as a modifier', () => {
     expect(createSearch(['tent', 'Tenda da campeggio'])('campeggio')).toEqual(['~tent']);
   });
 
-  test('doubts a term that shares only its head with the query', () => {
+  test('marks as approximate a term that shares only its head with the query', () => {
     expect(createSearch(['case', 'Custodia per occhiali'])('custodia grande')).toEqual(['~case']);
   });
 
@@ -222,13 +223,13 @@ describe('qualifiers', () => {
   });
 
   test.each(['bottiglia di ceramica', 'bottiglia piena', 'bottiglia elettrica'])(
-    'doubts a stream that "%s" contradicts',
+    'marks as approximate a stream that "%s" contradicts',
     (query) => {
       expect(createSearch(['bottle', 'Bottiglia', 'glass'])(query)).toEqual(['~bottle']);
     },
   );
 
-  test('doubts a material for which an item sorted by material has no case', () => {
+  test('marks as approximate a material for which an item sorted by material has no case', () => {
     const cases = [createCase('residual', ['ceramic']), createCase('bulky', ['metal'])];
     expect(createSearch(['mug', 'Tazza', cases])('tazza di carta')).toEqual(['~mug']);
   });
@@ -258,10 +259,14 @@ describe('sentences and lists', () => {
     ['ignores examples in brackets', 'giornali (quotidiani, settimanali)', ['newspaper']],
     ['lets the first of alternative materials decide', 'borse in pelle o tessuto', ['bag']],
     ['accepts any word order', 'riso sacchetto', ['rice-bag']],
-    ['doubts a reordering across "con"', 'riso con sacchetto', ['~rice-bag']],
+    ['marks as approximate a reordering across "con"', 'riso con sacchetto', ['~rice-bag']],
     ['ignores quantities and model codes', '2 lattine da 330ml x6', ['can']],
     ['accepts a synonym of one word', 'busta di riso', ['rice-bag']],
-    ['doubts a result that leaves a word unexplained', 'giornale radioattivo', ['~newspaper']],
+    [
+      'marks as approximate a result that leaves a word unexplained',
+      'giornale fotonico',
+      ['~newspaper'],
+    ],
   ])('%s', (_, query, expectedResults) => {
     expect(search(query)).toEqual(expectedResults);
   });

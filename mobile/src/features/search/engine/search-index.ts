@@ -1,14 +1,13 @@
 import type { Catalogue } from '@dove-va/content/src/bundle-schema';
 import type { CatalogueCase, CatalogueItem } from '@dove-va/content/src/items/item-schema';
 import type { Language } from '@dove-va/contract/src/language';
-import { normalizeText } from '@dove-va/contract/src/normalize-text';
 import { buildLexicon, listVocabularyWords, type Lexicon } from './lexicon';
 import { findLines, joinLines, type LineList } from './line-list';
+import { normalizeTerm } from './normalize-term';
 import type { CaseCondition } from './select-case';
 import { parseTerm, type Term, type TermSource } from './term';
 
 const FREQUENCIES_DESCENDING = [3, 2, 1];
-const NOT_LETTER_OR_SPACE = /[^a-z ]/;
 
 /** The caches fill on demand, so that the first search parses only the terms that it meets. */
 export interface LanguageIndex {
@@ -25,13 +24,6 @@ export interface LanguageIndex {
   termCache: Map<string, Term>;
   postingCache: Map<string, Term[]>;
   conditionCache: Map<CatalogueCase, CaseCondition>;
-}
-
-/** Equals `normalizeText` for trimmed text, and is faster on the many terms of plain letters. */
-function normalizeTerm(text: string): string {
-  const lowercaseText = text.toLowerCase();
-  const isPlain = !NOT_LETTER_OR_SPACE.test(lowercaseText) && !text.includes('  ');
-  return isPlain ? lowercaseText : normalizeText(text);
 }
 
 function collectTermSources(items: CatalogueItem[], language: Language): Map<string, TermSource> {

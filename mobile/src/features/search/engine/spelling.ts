@@ -1,6 +1,7 @@
 import { findLines, LINE_END, LINE_START, type LineList } from './line-list';
 
 const MIN_CORRECTED_LENGTH = 4;
+const MIN_PAIR_OMISSION_LENGTH = 9;
 
 type Edit = 'transposition' | 'doubling' | 'omission' | 'insertion' | 'substitution';
 
@@ -19,6 +20,12 @@ export interface Correction {
   isUncertain: boolean;
 }
 
+function findFirstDifference(typed: string, intended: string): number {
+  let index = 0;
+  while (index < typed.length && typed[index] === intended[index]) index++;
+  return index;
+}
+
 /** Returns the single edit that turned `intended` into `typed`, or null if there is none. */
 function classifyEdit(typed: string, intended: string): Edit | null {
   if (typed.length > intended.length) {
@@ -26,8 +33,7 @@ function classifyEdit(typed: string, intended: string): Edit | null {
     return inverseEdit === 'omission' ? 'insertion' : inverseEdit;
   }
   if (intended.length - typed.length > 1 || typed === intended) return null;
-  let index = 0;
-  while (typed[index] === intended[index]) index++;
+  const index = findFirstDifference(typed, intended);
 
   if (typed.length < intended.length) {
     if (typed.slice(index) !== intended.slice(index + 1)) return null;
@@ -39,20 +45,39 @@ function classifyEdit(typed: string, intended: string): Edit | null {
   return isSwapped ? 'transposition' : null;
 }
 
+/** An edit at one position leaves intact the text before or after the middle character. */
+function findSimilarLines(list: LineList, text: string): string[] {
+  const middle = Math.floor(text.length / 2);
+  return findLines(list, LINE_START + text.slice(0, middle)).concat(
+    findLines(list, text.slice(middle + 1) + LINE_END),
+  );
+}
+
+/** Returns the lines of `list` that are `word` plus two adjacent letters: "bagnosc(hi)uma". */
+export function findPairOmissions(list: LineList, word: string): Correction[] {
+  if (word.length < MIN_PAIR_OMISSION_LENGTH) return [];
+  return findSimilarLines(list, word)
+    .filter((line) => {
+      const index = findFirstDifference(word, line);
+      return line.length === word.length + 2 && line.slice(index + 2) === word.slice(index);
+    })
+    .map((text) => ({ text, isUncertain: true }));
+}
+
 /** Returns the lines of `list` that are one edit from `text`. */
 export function findCorrections(list: LineList, text: string): Correction[] {
   if (text.length < MIN_CORRECTED_LENGTH) return [];
-  // One edit leaves intact either the text before the middle character or the text after it.
-  const middle = Math.floor(text.length / 2);
-  const candidates = findLines(list, LINE_START + text.slice(0, middle)).concat(
-    findLines(list, text.slice(middle + 1) + LINE_END),
-  );
   const corrections = new Map<string, Correction>();
-  for (const candidate of candidates) {
+  for (const candidate of findSimilarLines(list, text)) {
     const edit = classifyEdit(text, candidate);
     if (!edit) continue;
     const isUncertain = text.length < MIN_CONFIDENT_LENGTH[edit] || text[0] !== candidate[0];
     corrections.set(candidate, { text: candidate, isUncertain });
   }
   return Array.from(corrections.values());
+}
+
+/** Returns what the Roman `word` could be in Italian: "birra" for "bira", "foglio" for "fojo". */
+export function listStandardSpellings(word: string): string[] {
+  return [word.replace(/([aeiou])r(?=[aeiou])/, '$1rr'), word.replace('j', 'gli')];
 }

@@ -1,6 +1,7 @@
 import type { StreamId } from '@dove-va/content/src/streams/stream-id';
 import { findNumberForms } from './inflections';
 import { findTerm, findTermsWithWord, type LanguageIndex } from './search-index';
+import type { Term } from './term';
 
 const DANGEROUS_STREAMS = new Set<StreamId>([
   'hazardous',
@@ -19,6 +20,15 @@ export function isDangerousStream(streamId: StreamId): boolean {
 export function findOwnStream(word: string, index: LanguageIndex): StreamId | undefined {
   const [text = ''] = findNumberForms(word, index.language, index.termSources);
   return findTerm(text, index)?.streamId;
+}
+
+/** Returns true if every term with the head of `term` has its stream, so the head has one sense. */
+export function hasUnambiguousHead({ head, streamId }: Term, index: LanguageIndex): boolean {
+  return findNumberForms(head, index.language, index.termWords).every((form) =>
+    findTermsWithWord(form, index).every(
+      (term) => term.head !== form || term.streamId === streamId,
+    ),
+  );
 }
 
 /** Returns true if `word` names a dangerous item, or else often occurs in the terms of one. */

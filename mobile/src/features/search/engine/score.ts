@@ -1,11 +1,11 @@
-/** The evidence that orders the matches of the `words` tier. */
-export const Points = {
+/** The score components that order the matches of the `words` tier. */
+export const Score = {
   /** The term has the query word. */
   termWord: 10,
   /** The term has a synonym of the query word. */
   synonym: 8,
   /** The term has a neutral word of the query, or a related material: "vimini" for "legno". */
-  weakWord: 2,
+  relatedWord: 2,
   /** The term has a word that the query lacks. */
   missingTermWord: -3,
   /** The query and the term have the same head. */
@@ -20,4 +20,6 @@ export const Points = {
   compatibleWord: 3,
   /** The result contradicts a qualifier, or sends something dangerous to an ordinary stream. */
   conflict: -8,
+  /** The result sends a dangerous item to a kerbside bin. Outweighs `head`, so that item wins. */
+  unsafeStream: -24,
 } as const;
