@@ -5,7 +5,7 @@ synonyms:
   it: [stufa in ghisa, cucina economica]
   en: [wood burner, log burner]
 keywords:
-  it: [inserto del camino, cucina a legna]
+  it: [inserto del camino, cucina a legna, forno a legna]
   en: [fireplace insert, cast iron stove]
 frequency: 1
 cases:

@@ -5,7 +5,7 @@ synonyms:
   it: [latte corpo, lozione]
   en: [lotion, lotion bottle, body cream]
 keywords:
-  it: [Nivea, scrub, vaselina, burro di karitè, gel lubrificante intimo]
+  it: [Nivea, scrub, vaselina, burro di karitè, gel lubrificante intimo, olio per massaggi]
   en: [body butter, body scrub, Vaseline, petroleum jelly]
 frequency: 2
 cases:

@@ -5,7 +5,7 @@ synonyms:
   it: [affettati, insaccati]
   en: [cold cuts, deli meat]
 keywords:
-  it: [prosciutto, salame, mortadella, salsiccia, würstel, guanciale, porchetta]
+  it: [prosciutto, salame, mortadella, salsiccia, würstel, guanciale, porchetta, zampone]
   en: [ham, salami, sausage, bacon, hot dog]
 frequency: 2
 cases:

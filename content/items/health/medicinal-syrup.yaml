@@ -5,7 +5,7 @@ synonyms:
   it: [sciroppo, sciroppo per la tosse]
   en: [liquid medicine, cough mixture]
 keywords:
-  it: [gocce orali, sospensione orale, lassativo]
+  it: [gocce orali, sospensione orale, lassativo, Lexotan, Valium]
   en: [oral drops, liquid medication, laxative]
 frequency: 2
 cases:

@@ -63,8 +63,8 @@ function isFalseItalianPair(word: string, form: string, dictionary: Dictionary):
   if (stem !== form.slice(0, -1)) return false;
   const endings = word.slice(-1) + form.slice(-1);
   const hasVelarStem = stem.endsWith('c') || stem.endsWith('g');
-  // The plural of "pesca" is "pesche", not "pesce".
-  if (endings === 'ae' || endings === 'ea') return hasVelarStem;
+  // The plural of "pesca" is "pesche", not "pesce"; "latte" means milk more often than tins.
+  if (endings === 'ae' || endings === 'ea') return hasVelarStem || stem === 'latt';
   // "tavole" is the plural of "tavola", not the singular of "tavoli".
   return (endings === 'ei' || endings === 'ie') && !hasVelarStem && dictionary.has(`${stem}a`);
 }

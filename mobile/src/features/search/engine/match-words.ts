@@ -54,7 +54,9 @@ function evaluateCandidate(candidate: Candidate, words: QueryWord[], index: Lang
   const isEmptyContainer = containerWord && !isDangerousStream(term.streamId);
   const caseIndex = selection.caseIndex ?? (isEmptyContainer ? findEmptyCase(term.item) : null);
   const answer = {
-    candidate,
+    // After a unit, the measured noun is the head that further words describe.
+    candidate:
+      unitWord && headWord ? { ...candidate, headWord: { ...headWord, isHead: true } } : candidate,
     streamId: getCaseStreamId(term.item, caseIndex),
     isEmpty: hasQualifier(words, 'empty'),
   };

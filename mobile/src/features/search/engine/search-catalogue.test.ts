@@ -34,6 +34,8 @@ describe('everyday queries', () => {
     ['mobili in legno', 'furniture', 'bulky'],
     ['vasetti per alimenti', 'jar', 'glass'],
     ['oggetti vecchi in plastica', 'hard-plastic', 'bulky'],
+    ['sacchi di macerie del bagno', 'rubble', 'rubble'],
+    ['pila di giornali', 'newspaper', 'paper'],
     ['battery charger', 'charger', 'electricals'],
     ['automobile batteries', 'car-battery', 'hazardous'],
     ['paint can lid', 'jar-lid', 'plastic-metal'],
@@ -65,6 +67,10 @@ describe('everyday queries', () => {
     'dove butto',
   ])('"%s" finds nothing', (query) => {
     expect(search(query, 'it')).toEqual([]);
+  });
+
+  test('"latta" is not read as the singular of milk', () => {
+    expect(search('latta del latte in polvere', 'it')[0].item.id).toBe('food-tin');
   });
 
   test('an English non-waste word may start an Italian term', () => {
