@@ -46,12 +46,10 @@ interface IconButtonProps {
   isFilled?: boolean;
 }
 
-export function IconButton({ label, icon: Glyph, onPress, isFilled }: IconButtonProps) {
-  const colours = useColours();
-  const colour = isFilled ? colours.accent : colours.text;
+export function IconButton({ label, icon, onPress, isFilled }: IconButtonProps) {
   return (
     <Touchable role="button" aria-label={label} onPress={onPress} style={styles.iconButton}>
-      <Glyph aria-hidden size={24} color={colour} fill={isFilled ? colour : 'none'} />
+      <Icon glyph={icon} size={24} colour={isFilled ? 'accent' : 'text'} isFilled={isFilled} />
     </Touchable>
   );
 }

@@ -1,4 +1,4 @@
-import { Children, type ReactNode } from 'react';
+import { Children, memo, type ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import { radii, spacing, useColours } from './theme';
 
@@ -12,9 +12,9 @@ export function Card({ style, ...props }: ViewProps) {
   );
 }
 
-export function Divider() {
+export const Divider = memo(function Divider() {
   return <View style={[styles.divider, { backgroundColor: useColours().border }]} />;
-}
+});
 
 /** A card of rows with a divider between them. */
 export function ListCard({ children }: { children: ReactNode }) {

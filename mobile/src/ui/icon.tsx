@@ -1,4 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { useColours, type ColourName } from './theme';
 
@@ -7,11 +8,26 @@ interface IconProps {
   glyph: LucideIcon;
   colour?: ColourName;
   size?: number;
+  isFilled?: boolean;
 }
 
 /** A decorative icon, hidden from screen readers. */
-export function Icon({ glyph: Glyph, colour = 'text', size = 22 }: IconProps) {
-  return <Glyph aria-hidden color={useColours()[colour]} size={size} style={styles.icon} />;
-}
+export const Icon = memo(function Icon({
+  glyph: Glyph,
+  colour = 'text',
+  size = 22,
+  isFilled,
+}: IconProps) {
+  const color = useColours()[colour];
+  return (
+    <Glyph
+      aria-hidden
+      color={color}
+      fill={isFilled ? color : 'none'}
+      size={size}
+      style={styles.icon}
+    />
+  );
+});
 
 const styles = StyleSheet.create({ icon: { flexShrink: 0 } });

@@ -12,6 +12,8 @@ import { Touchable } from '../../ui/touchable';
 import { StreamBadge } from '../streams/stream-badge';
 import { getItemPath } from './item-path';
 
+export const MIN_ROW_HEIGHT = 106;
+
 const rowMessages = defineMessages({ en: { depends: 'It depends' }, it: { depends: 'Dipende' } });
 
 interface ItemRowProps {
@@ -57,6 +59,11 @@ export const ItemRow = memo(function ItemRow({ item, caseIndex = null, onOpen }:
 });
 
 const styles = StyleSheet.create({
-  row: { gap: 6, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+  row: {
+    minHeight: MIN_ROW_HEIGHT,
+    gap: 6,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+  },
   badges: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
 });

@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { memo, useMemo } from 'react';
 import { findItem } from '../../content/catalogue-lookup';
 import { useCatalogue } from '../../content/use-content';
 import { Deferred } from '../../deferred/deferred';
@@ -41,7 +41,7 @@ function useRecentResults(engine: SearchEngine) {
 }
 
 /** The Search screen's content while the query is empty. */
-export function SearchHome({ engine }: { engine: SearchEngine }) {
+export const SearchHome = memo(function SearchHome({ engine }: { engine: SearchEngine }) {
   const catalogue = useCatalogue();
   const messages = useMessages(searchMessages);
   const { independence } = useMessages(commonMessages);
@@ -85,4 +85,4 @@ export function SearchHome({ engine }: { engine: SearchEngine }) {
       </Text>
     </ScrollColumn>
   );
-}
+});

@@ -4,7 +4,7 @@ export const searchMessages = defineMessages({
   en: {
     title: 'Where does it go?',
     fieldLabel: 'Search for an object',
-    placeholder: 'Object or code on the pack',
+    placeholder: 'Object or pack code (PET 1)',
     hint: 'Type an object, e.g. battery',
     resultCount: (count: number): string => (count === 1 ? '1 result' : `${count} results`),
     didYouMean: 'Did you mean',
@@ -19,7 +19,7 @@ export const searchMessages = defineMessages({
   it: {
     title: 'Dove va?',
     fieldLabel: 'Cerca un oggetto',
-    placeholder: 'Oggetto o sigla sulla confezione',
+    placeholder: 'Oggetto o sigla (PET 1)',
     hint: 'Scrivi un oggetto, ad esempio pila',
     resultCount: (count) => (count === 1 ? '1 risultato' : `${count} risultati`),
     didYouMean: 'Forse cercavi',

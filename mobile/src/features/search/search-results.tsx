@@ -1,97 +1,108 @@
 import type { CatalogueItem } from '@dove-va/content/src/items/item-schema';
-import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
-import { router } from 'expo-router';
-import SearchX from 'lucide-react-native/icons/search-x';
-import { memo, useCallback, useEffect, useRef } from 'react';
-import { StyleSheet, View } from 'react-native';
+import {
+  Fragment,
+  memo,
+  startTransition,
+  useDeferredValue,
+  useLayoutEffect,
+  useRef,
+  useState,
+} from 'react';
+import {
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  type NativeScrollEvent,
+  type NativeSyntheticEvent,
+} from 'react-native';
 import { useMessages } from '../../i18n/language-context';
-import { openPath } from '../../navigation/open-path';
-import { KEYBOARD_SCROLL_PROPS, screenStyles, ScrollColumn } from '../../navigation/screen';
-import { Button } from '../../ui/button';
+import { KEYBOARD_SCROLL_PROPS, screenStyles } from '../../navigation/screen';
 import { Divider } from '../../ui/card';
-import { EmptyState } from '../../ui/empty-state';
-import { Heading, Text } from '../../ui/text';
+import { Heading } from '../../ui/text';
 import { spacing } from '../../ui/theme';
-import { ItemRow } from '../item/item-row';
+import { ItemRow, MIN_ROW_HEIGHT } from '../item/item-row';
 import type { SearchResult } from './engine/search-engine';
+import { NoMoreResults, NoResults } from './no-results';
 import { searchMessages } from './search-messages';
 
-/** New results start at the top instead of following the rows that were visible. */
-const NO_POSITION_TRACKING = { disabled: true };
-
-function NoResults() {
-  const messages = useMessages(searchMessages);
-  return (
-    <ScrollColumn>
-      <EmptyState icon={SearchX} title={messages.noResults} description={messages.noResultsHint}>
-        <Button label={messages.answerQuestions} onPress={() => router.push('/questions')} />
-        <Button
-          role="link"
-          variant="secondary"
-          label={messages.generalRules}
-          onPress={() => openPath('/info/general-rules')}
-        />
-      </EmptyState>
-    </ScrollColumn>
-  );
-}
-
-const ResultsFooter = memo(function ResultsFooter() {
-  const messages = useMessages(searchMessages);
-  return (
-    <View style={styles.footer}>
-      <Text colour="textMuted">{messages.notListed}</Text>
-      <Button
-        variant="secondary"
-        label={messages.answerQuestions}
-        onPress={() => router.push('/questions')}
-      />
-    </View>
-  );
-});
+/** About as many rows as a phone shows above its keyboard. */
+const TOP_ROW_COUNT = 3;
+const SCROLL_EVENT_INTERVAL_MS = 16;
+const NO_RESULTS: SearchResult[] = [];
 
 interface SearchResultsProps {
   results: SearchResult[];
   onOpen: (item: CatalogueItem) => void;
 }
 
-export function SearchResults({ results, onOpen }: SearchResultsProps) {
+const ResultRows = memo(function ResultRows({
+  results,
+  onOpen,
+  startIndex,
+  endIndex,
+}: SearchResultsProps & { startIndex: number; endIndex: number }) {
   const { didYouMean } = useMessages(searchMessages);
-  const listRef = useRef<FlashListRef<SearchResult>>(null);
-  const firstApproximateIndex = results.findIndex(({ isApproximate }) => isApproximate);
+  const firstApproximateResult = results.find(({ isApproximate }) => isApproximate);
+  return results.slice(startIndex, endIndex).map((result, index) => (
+    // The index as key reuses a row's views for the next keystroke's result.
+    <Fragment key={index}>
+      {result === firstApproximateResult && <Heading style={styles.heading}>{didYouMean}</Heading>}
+      <ItemRow item={result.item} caseIndex={result.caseIndex} onOpen={onOpen} />
+      <Divider />
+    </Fragment>
+  ));
+});
 
-  useEffect(() => {
-    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+/**
+ * Renders the top rows with each keystroke, the rest of the window without blocking the next one,
+ * and all rows on the first scroll. FlashList measures its rows again whenever the data changes,
+ * which costs more than rendering them.
+ */
+export function SearchResults({ results, onOpen }: SearchResultsProps) {
+  const deferredResults = useDeferredValue(results, NO_RESULTS);
+  const windowRowCount = Math.floor(useWindowDimensions().height / MIN_ROW_HEIGHT);
+  const scrollViewRef = useRef<ScrollView>(null);
+  const isScrolledRef = useRef(false);
+  const [scrolledResults, setScrolledResults] = useState<SearchResult[]>();
+  const rowCount = deferredResults === scrolledResults ? deferredResults.length : windowRowCount;
+  const isLastResultShown = deferredResults.length > 0 && deferredResults.length <= rowCount;
+
+  useLayoutEffect(() => {
+    if (isScrolledRef.current) scrollViewRef.current?.scrollTo({ y: 0, animated: false });
   }, [results]);
 
-  const renderResult = useCallback<ListRenderItem<SearchResult>>(
-    ({ item: result, index }) => (
-      <>
-        {index === firstApproximateIndex && <Heading style={styles.heading}>{didYouMean}</Heading>}
-        <ItemRow item={result.item} caseIndex={result.caseIndex} onOpen={onOpen} />
-      </>
-    ),
-    [didYouMean, firstApproximateIndex, onOpen],
-  );
+  function handleScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>) {
+    isScrolledRef.current = nativeEvent.contentOffset.y > 0;
+    if (isScrolledRef.current) startTransition(() => setScrolledResults(results));
+  }
 
-  if (results.length === 0) return <NoResults />;
   return (
-    <View style={[screenStyles.column, styles.list]}>
-      <FlashList
-        {...KEYBOARD_SCROLL_PROPS}
-        ref={listRef}
-        data={results}
-        renderItem={renderResult}
-        ItemSeparatorComponent={Divider}
-        ListFooterComponent={ResultsFooter}
-        maintainVisibleContentPosition={NO_POSITION_TRACKING}
-      />
-    </View>
+    <ScrollView
+      {...KEYBOARD_SCROLL_PROPS}
+      ref={scrollViewRef}
+      onScroll={handleScroll}
+      scrollEventThrottle={SCROLL_EVENT_INTERVAL_MS}
+      contentContainerStyle={[screenStyles.column, styles.list]}
+    >
+      {results.length === 0 ? (
+        <NoResults />
+      ) : (
+        <>
+          <ResultRows results={results} startIndex={0} endIndex={TOP_ROW_COUNT} onOpen={onOpen} />
+          <ResultRows
+            results={deferredResults}
+            startIndex={TOP_ROW_COUNT}
+            endIndex={rowCount}
+            onOpen={onOpen}
+          />
+          {isLastResultShown && <NoMoreResults />}
+        </>
+      )}
+    </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
-  list: { flex: 1, paddingHorizontal: 0 },
+  list: { paddingHorizontal: 0 },
   heading: { paddingHorizontal: spacing.lg, paddingTop: spacing.lg },
-  footer: { gap: spacing.sm, padding: spacing.lg },
 });

@@ -58,11 +58,10 @@ function SearchBody() {
           {results ? messages.resultCount(results.length) : ''}
         </StatusText>
       </View>
-      {results ? (
-        <SearchResults results={results} onOpen={handleOpen} />
-      ) : (
+      {results && <SearchResults results={results} onOpen={handleOpen} />}
+      <View style={results ? styles.hidden : screenStyles.fill}>
         <SearchHome engine={engine} />
-      )}
+      </View>
     </>
   );
 }
@@ -75,4 +74,8 @@ export function SearchScreen() {
   );
 }
 
-const styles = StyleSheet.create({ header: { gap: spacing.sm }, collapsed: { height: 0 } });
+const styles = StyleSheet.create({
+  header: { gap: spacing.sm },
+  collapsed: { height: 0 },
+  hidden: { display: 'none' },
+});
