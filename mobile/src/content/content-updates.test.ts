@@ -45,7 +45,11 @@ async function launchApp(storage = createMemoryStorage()) {
   await restoreContent(stores, content);
   const service = createContentService(createHttpClient(server.url));
   return {
-    stores,
+    listBookmarkedIds: () =>
+      stores
+        .get(bookmarksStore)
+        .getState()
+        .bookmarks.map(({ itemId }) => itemId),
     content,
     checkForUpdate: (now = NOW) => updateContent(stores, content, service, now),
     getVersion: () => content.getState().catalogue.meta.version,
@@ -106,13 +110,30 @@ test('checks again only after 24 hours, across relaunches', async () => {
   expect(requestCount).toBe(2);
 });
 
-test('an update drops the bookmarks of removed items', async () => {
-  const bookmarks = ['removed-item', 'sofa'].map((itemId) => ({
-    itemId,
-    createdAt: NOW.toISOString(),
-  }));
-  replyBody = serializeBundle(NEXT_VERSION);
-  const app = await launchApp(createMemoryStorage(serializeStore(bookmarksStore, { bookmarks })));
+function serializeBookmarks(...itemIds) {
+  return serializeStore(bookmarksStore, {
+    bookmarks: itemIds.map((itemId) => ({ itemId, createdAt: NOW.toISOString() })),
+  });
+}
+
+test('a download drops the bookmarks of the items that it removes', async () => {
+  replyBody = serializeBundle(NEXT_VERSION, ({ catalogue, guide }) => {
+    catalogue.items = catalogue.items.filter(({ id }) => id !== 'battery');
+    delete guide.items.battery;
+  });
+  const app = await launchApp(createMemoryStorage(serializeBookmarks('battery', 'sofa')));
   await app.checkForUpdate();
-  expect(app.stores.get(bookmarksStore).getState().bookmarks).toEqual([bookmarks[1]]);
+  expect(app.listBookmarkedIds()).toEqual(['sofa']);
+});
+
+test('an app release drops the bookmarks of the items that it removes', async () => {
+  const app = await launchApp(createMemoryStorage(serializeBookmarks('removed-item', 'sofa')));
+  expect(app.listBookmarkedIds()).toEqual(['sofa']);
+});
+
+test('a damaged download costs no bookmark', async () => {
+  const app = await launchApp(
+    createMemoryStorage({ ...serializeBookmarks('newer-item'), 'dove-va/content': '{' }),
+  );
+  expect(app.listBookmarkedIds()).toEqual(['newer-item']);
 });

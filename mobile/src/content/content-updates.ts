@@ -1,4 +1,5 @@
 import { contentBundleSchema, type ContentBundle } from '@dove-va/content/src/bundle-schema';
+import { bundledCatalogue } from '@dove-va/content/src/bundled-catalogue';
 import { bundledGuide } from '@dove-va/content/src/bundled-guide';
 import * as z from 'zod';
 import { bookmarksStore } from '../features/bookmarks/bookmarks-store';
@@ -21,28 +22,34 @@ function isNewer(bundle: ContentBundle, content: ContentStore): boolean {
   return Number(bundle.catalogue.meta.version) > Number(content.getState().catalogue.meta.version);
 }
 
-function dropBookmarksOfRemovedItems(stores: StoreRegistry, { guide }: ContentBundle): void {
-  stores.get(bookmarksStore).setState(({ bookmarks }) => ({
-    bookmarks: bookmarks.filter(({ itemId }) => Object.hasOwn(guide.items, itemId)),
-  }));
+/** Swaps in `catalogue` and `guide`, and drops the bookmarks of items that they lack. */
+function activateContent(
+  stores: StoreRegistry,
+  content: ContentStore,
+  { catalogue, guide }: Pick<ContentBundle, 'catalogue' | 'guide'>,
+): void {
+  content.setState({ catalogue, guide });
+  const store = stores.get(bookmarksStore);
+  const { bookmarks } = store.getState();
+  const validBookmarks = bookmarks.filter(({ itemId }) => Object.hasOwn(guide.items, itemId));
+  if (validBookmarks.length < bookmarks.length) store.setState({ bookmarks: validBookmarks });
 }
 
-async function readDownloadedBundle(stores: StoreRegistry): Promise<ContentBundle | undefined> {
-  try {
-    const json = await stores.storage.getItem(DOWNLOADED_CONTENT_KEY);
-    return json === null ? undefined : contentBundleSchema.parse(JSON.parse(json));
-  } catch {
-    return undefined;
-  }
+/** Resolves to null if nothing was downloaded. Rejects if the download is unreadable or invalid. */
+async function readDownloadedBundle(stores: StoreRegistry): Promise<ContentBundle | null> {
+  const json = await stores.storage.getItem(DOWNLOADED_CONTENT_KEY);
+  return json === null ? null : contentBundleSchema.parse(JSON.parse(json));
 }
 
 /** Activates the downloaded content if it is valid and newer than the bundled content. */
 export async function restoreContent(stores: StoreRegistry, content: ContentStore): Promise<void> {
-  const bundle = await readDownloadedBundle(stores);
-  if (bundle && isNewer(bundle, content)) {
-    content.setState({ catalogue: bundle.catalogue, guide: bundle.guide });
-  } else {
-    content.setState(({ guide }) => ({ guide: guide ?? bundledGuide }));
+  const bundledContent = { catalogue: bundledCatalogue, guide: bundledGuide };
+  try {
+    const bundle = await readDownloadedBundle(stores);
+    activateContent(stores, content, bundle && isNewer(bundle, content) ? bundle : bundledContent);
+  } catch {
+    // Every bookmark is kept, because the next download may restore its item.
+    content.setState(bundledContent);
   }
 }
 
@@ -64,8 +71,7 @@ export async function updateContent(
     .fetchContent(content.getState().catalogue.meta.version)
     .catch(() => null);
   if (!bundle || !isNewer(bundle, content)) return;
-  content.setState({ catalogue: bundle.catalogue, guide: bundle.guide });
-  dropBookmarksOfRemovedItems(stores, bundle);
+  activateContent(stores, content, bundle);
   // If storage is full the update lasts until the app closes, and a later check downloads it again.
   await stores.storage.setItem(DOWNLOADED_CONTENT_KEY, JSON.stringify(bundle)).catch(() => null);
 }

@@ -1,6 +1,7 @@
 // The split point of the web bundle: everything that the first search does not need is reached
 // from this module. There is only one, because Metro moves code shared by two lazy chunks
 // (zod, Luxon) into a chunk that loads at start.
+import './configure-zod';
 import { onlineManager, QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import type { ContentStore } from '../content/content-store';

@@ -51,14 +51,18 @@ export function Screen({
   const isHidden = !useIsFocused() && IS_WEB;
   useDocumentMetadata(documentTitle);
 
+  const hasNativeHeader = !isTabRoot && !IS_WEB;
   const columnStyle = [screenStyles.column, isFullWidth && styles.fullWidth];
   return (
     <KeyboardSafeArea isHidden={isHidden}>
       <Stack.Screen
         options={{
           title,
-          headerShown: !isTabRoot && !IS_WEB,
-          headerRight: actions ? () => <View style={styles.row}>{actions}</View> : undefined,
+          headerShown: hasNativeHeader,
+          headerRight:
+            hasNativeHeader && actions
+              ? () => <View style={styles.row}>{actions}</View>
+              : undefined,
         }}
       />
       <SafeAreaView

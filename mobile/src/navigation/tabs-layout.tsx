@@ -3,7 +3,7 @@ import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Info from 'lucide-react-native/icons/info';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Search from 'lucide-react-native/icons/search';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { commonMessages } from '../i18n/common-messages';
 import { useMessages } from '../i18n/language-context';
@@ -25,7 +25,7 @@ export function TabsLayout() {
   const insets = useSafeAreaInsets();
   return (
     <Tabs
-      backBehavior="history"
+      backBehavior={Platform.OS === 'web' ? 'fullHistory' : 'history'}
       tabBar={(props) => (
         <View role="navigation" style={isWide && styles.sidebarContainer}>
           <BottomTabBar {...props} />
@@ -37,6 +37,7 @@ export function TabsLayout() {
         tabBarActiveTintColor: colours.accent,
         tabBarActiveBackgroundColor: isWide ? colours.accentSurface : undefined,
         tabBarInactiveTintColor: colours.textMuted,
+        tabBarIconStyle: isWide && styles.sidebarIcon,
         tabBarLabelStyle: isWide ? styles.sidebarLabel : styles.label,
         tabBarStyle: isWide ? styles.sidebar : { height: TAB_BAR_HEIGHT + insets.bottom },
       }}
@@ -62,5 +63,6 @@ const styles = StyleSheet.create({
   label: { fontFamily: fonts.bold, fontWeight: 'normal', fontSize: 12 },
   sidebarContainer: { flexDirection: 'row' },
   sidebar: { minWidth: 200 },
+  sidebarIcon: { height: 32 },
   sidebarLabel: { fontFamily: fonts.bold, fontWeight: 'normal', fontSize: 16 },
 });

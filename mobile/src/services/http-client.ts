@@ -52,6 +52,7 @@ export function createHttpClient(apiUrl: string): HttpClient {
       const controller = new AbortController();
       const abortRequest = () => controller.abort();
       const timer = setTimeout(abortRequest, timeoutMs);
+      if (signal?.aborted) abortRequest();
       signal?.addEventListener('abort', abortRequest);
       try {
         const response = await fetch(url.toString(), {

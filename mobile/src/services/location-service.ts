@@ -1,8 +1,6 @@
 import * as Location from 'expo-location';
 import type { LocationService, PositionResult } from './location-service-type';
 
-export type { LocationService };
-
 const POSITION_TIMEOUT_MS = 10_000;
 
 /** After a grant of approximate location, each further request makes Android ask for precise. */

@@ -8,7 +8,8 @@ import { createGeocoderService, type GeocoderService } from './geocoder-service'
 import { createHttpClient } from './http-client';
 import { createLinkService } from './link-service';
 import type { LinkService } from './link-service-type';
-import { deviceLocationService, type LocationService } from './location-service';
+import { deviceLocationService } from './location-service';
+import type { LocationService } from './location-service-type';
 import { createNetworkService } from './network-service';
 import type { NetworkService } from './network-service-type';
 

@@ -1,5 +1,5 @@
 import type { CatalogueItem, ItemDetail } from '@dove-va/content/src/items/item-schema';
-import { useState } from 'react';
+import { router } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 import { getPhraseText } from '../../content/catalogue-lookup';
 import { useCatalogue } from '../../content/use-content';
@@ -18,18 +18,18 @@ import { StreamBadge } from '../streams/stream-badge';
 import { BasisLine } from './basis-line';
 import { CasePicker } from './case-picker';
 import { itemMessages } from './item-messages';
+import { getCaseSlug } from './item-path';
 
 interface ItemAnswerProps {
   item: CatalogueItem;
   detail: ItemDetail;
-  initialCaseIndex: number;
+  caseIndex: number;
 }
 
-export function ItemAnswer({ item, detail, initialCaseIndex }: ItemAnswerProps) {
+export function ItemAnswer({ item, detail, caseIndex }: ItemAnswerProps) {
   const catalogue = useCatalogue();
   const language = useLanguage();
   const messages = useMessages(itemMessages);
-  const [caseIndex, setCaseIndex] = useState(initialCaseIndex);
   const itemCase = item.cases[caseIndex];
   const caseDetail = detail.cases[caseIndex];
   if (!itemCase || !caseDetail) throw new RangeError(`Item "${item.id}" has no case ${caseIndex}`);
@@ -38,7 +38,11 @@ export function ItemAnswer({ item, detail, initialCaseIndex }: ItemAnswerProps) 
     <>
       <View style={styles.answer}>
         {item.cases.length > 1 && (
-          <CasePicker cases={item.cases} selectedIndex={caseIndex} onSelect={setCaseIndex} />
+          <CasePicker
+            cases={item.cases}
+            selectedIndex={caseIndex}
+            onSelect={(index) => router.setParams({ case: getCaseSlug(item.cases[index]) })}
+          />
         )}
         <AnswerPanel streamId={itemCase.streamId} condition={itemCase.when?.[language]} />
         <StreamActions

@@ -2,7 +2,7 @@ import type { CatalogueCase, CatalogueItem } from '@dove-va/content/src/items/it
 import { normalizeText } from '@dove-va/contract/src/normalize-text';
 
 /** A link names a case by its condition: an index could select another case after an update. */
-function getCaseSlug(itemCase: CatalogueCase | undefined): string | undefined {
+export function getCaseSlug(itemCase: CatalogueCase | undefined): string | undefined {
   return itemCase?.when && normalizeText(itemCase.when.en).replaceAll(' ', '-');
 }
 

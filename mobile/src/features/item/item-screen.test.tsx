@@ -1,4 +1,4 @@
-import { fireEvent, screen } from 'expo-router/testing-library';
+import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { renderApp } from '../../../../test/support/render-app';
 import { bookmarksStore } from '../bookmarks/bookmarks-store';
 
@@ -43,10 +43,14 @@ test('a second press of the bookmark toggle removes the bookmark at once', async
   expect(runtime.stores.get(bookmarksStore).getState().bookmarks).toEqual([]);
 });
 
-test("shares the item's path", async () => {
-  const { services } = await renderApp({ url: '/item/sofa' });
-  fireEvent.press(screen.getByLabelText('Share link'));
-  expect(services.links.sharePath).toHaveBeenCalledWith('Sofa', '/item/sofa');
+test('shares the link of the selected case', async () => {
+  const { services } = await renderApp({ url: '/item/pizza-box' });
+  fireEvent.press(screen.getByRole('radio', { name: /Greasy/ }));
+  await act(async () => fireEvent.press(screen.getByLabelText('Share link')));
+  expect(services.links.sharePath).toHaveBeenCalledWith(
+    'Pizza box',
+    expect.stringContaining('/item/pizza-box?case=greasy'),
+  );
 });
 
 test('the home pickup link opens the article, whose phone number starts a call', async () => {

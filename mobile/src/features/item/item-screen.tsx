@@ -22,10 +22,10 @@ import { RelatedItems } from './related-items';
 interface ItemPageProps {
   item: CatalogueItem;
   detail: ItemDetail;
-  caseSlug: string | undefined;
+  caseIndex: number;
 }
 
-function ItemPage({ item, detail, caseSlug }: ItemPageProps) {
+function ItemPage({ item, detail, caseIndex }: ItemPageProps) {
   const { links, getNow } = useServices();
   const language = useLanguage();
   const messages = useMessages(itemMessages);
@@ -34,7 +34,7 @@ function ItemPage({ item, detail, caseSlug }: ItemPageProps) {
   const synonyms = item.synonyms[language];
 
   async function shareItem() {
-    const result = await links.sharePath(name, getItemPath(item));
+    const result = await links.sharePath(name, getItemPath(item, caseIndex));
     setShareResult(result === 'shared' ? null : result);
   }
 
@@ -55,7 +55,7 @@ function ItemPage({ item, detail, caseSlug }: ItemPageProps) {
           </Text>
         )}
       </View>
-      <ItemAnswer item={item} detail={detail} initialCaseIndex={findCaseIndex(item, caseSlug)} />
+      <ItemAnswer item={item} detail={detail} caseIndex={caseIndex} />
       <RelatedItems item={item} />
     </Screen>
   );
@@ -71,9 +71,7 @@ export function ItemScreen() {
   if (!item || !detail)
     return <NotFoundScreen title={messages.notFound} description={messages.notFoundHint} />;
 
-  // The key resets the selected case when the link or the content changes.
-  const key = [catalogue.meta.version, item.id, params.case].join();
-  return <ItemPage key={key} item={item} detail={detail} caseSlug={params.case} />;
+  return <ItemPage item={item} detail={detail} caseIndex={findCaseIndex(item, params.case)} />;
 }
 
 const styles = StyleSheet.create({ names: { gap: spacing.xs, marginBottom: -spacing.sm } });

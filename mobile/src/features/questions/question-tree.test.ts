@@ -1,16 +1,31 @@
 import { bundledGuide } from '@dove-va/content/src/bundled-guide';
 import { isKerbsideStream } from '@dove-va/content/src/streams/stream-id';
-import { FIRST_QUESTION } from './question-tree';
+import { findNode, FIRST_QUESTION } from './question-tree';
 
-function listOutcomes(node, answerLabels = []) {
-  if (!node.answers) return [{ ...node, answerLabels }];
-  return node.answers.flatMap(({ label, next }) => listOutcomes(next, [...answerLabels, label.en]));
+function listOutcomes(node, answerLabels = [], answerIndexes = '') {
+  if (!node.answers) return [{ ...node, answerLabels, answerIndexes }];
+  return node.answers.flatMap(({ label, next }, index) =>
+    listOutcomes(next, [...answerLabels, label.en], `${answerIndexes}${index}`),
+  );
 }
 
 const outcomes = listOutcomes(FIRST_QUESTION);
 
-test('every outcome cites an existing principle', () => {
-  expect(outcomes.filter(({ principle }) => !bundledGuide.principles[principle])).toEqual([]);
+test('every outcome cites an existing principle or source', () => {
+  const { principles, sources } = bundledGuide;
+  expect(
+    outcomes.filter(({ basis }) => !(principles[basis.principle] ?? sources[basis.source])),
+  ).toEqual([]);
+});
+
+test('every outcome is found from its answer indexes', () => {
+  expect(outcomes.map(({ answerIndexes }) => findNode(answerIndexes).basis)).toEqual(
+    outcomes.map(({ basis }) => basis),
+  );
+});
+
+test.each(['9', 'x', '10'])('the invalid answer indexes "%s" give no node', (answerIndexes) => {
+  expect(findNode(answerIndexes)).toBeUndefined();
 });
 
 test('a kerbside bin is reached only after ruling out electrics and hazards', () => {

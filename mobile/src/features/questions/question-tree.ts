@@ -1,10 +1,10 @@
 import type { LocalizedText } from '@dove-va/content/src/fields';
+import type { Basis } from '@dove-va/content/src/sources/source-schema';
 import type { StreamId } from '@dove-va/content/src/streams/stream-id';
 
 export interface Outcome {
   streamId: StreamId;
-  /** The id of the entry in content/principles that yields the stream. */
-  principle: string;
+  basis: Basis;
 }
 
 export interface Question {
@@ -30,13 +30,13 @@ function createYesNoQuestion(
 }
 
 function createFinalAnswer(it: string, en: string, streamId: StreamId, principle: string): Answer {
-  return { label: { it, en }, next: { streamId, principle } };
+  return { label: { it, en }, next: { streamId, basis: { principle } } };
 }
 
 const sizeQuestion = createYesNoQuestion(
   { it: 'È troppo grande per un sacchetto della spazzatura?', en: 'Is it too big for a bin bag?' },
-  { streamId: 'bulky', principle: 'bulky-object' },
-  { streamId: 'residual', principle: 'no-separate-collection' },
+  { streamId: 'bulky', basis: { principle: 'bulky-object' } },
+  { streamId: 'residual', basis: { principle: 'no-separate-collection' } },
 );
 
 const kindQuestion: Question = {
@@ -94,6 +94,10 @@ const packagingMaterialQuestion: Question = {
     ),
     createFinalAnswer('Alluminio', 'Aluminium', 'plastic-metal', 'aluminium-packaging'),
     createFinalAnswer('Latta o acciaio', 'Tin or steel', 'plastic-metal', 'steel-packaging'),
+    {
+      label: { it: 'Cartone per bevande (Tetra Pak)', en: 'A drink carton (Tetra Pak)' },
+      next: { streamId: 'paper', basis: { source: 'tetra-pak-2020' } },
+    },
     createFinalAnswer('Carta o cartone puliti', 'Clean paper or card', 'paper', 'clean-paper'),
     createFinalAnswer(
       'Carta o cartone sporchi di cibo',
@@ -119,8 +123,8 @@ const packagingMaterialQuestion: Question = {
 
 const packagingQuestion = createYesNoQuestion(
   {
-    it: 'È un imballaggio vuoto, come una bottiglia, una scatola o un involucro?',
-    en: 'Is it empty packaging, such as a bottle, a box or a wrapper?',
+    it: 'È un imballaggio vuoto, o un piatto o bicchiere usa e getta?',
+    en: 'Is it empty packaging, or a disposable plate or cup?',
   },
   packagingMaterialQuestion,
   kindQuestion,
@@ -138,7 +142,7 @@ const hazardQuestion: Question = {
       'Vernice, solvente o altri prodotti chimici',
       'Paint, solvent or other chemicals',
       'hazardous',
-      'paint-solvents',
+      'household-chemicals',
     ),
     createFinalAnswer('Olio', 'Oil', 'oil', 'used-oil'),
     createFinalAnswer(
@@ -165,3 +169,12 @@ export const FIRST_QUESTION: Question = {
     ),
   ],
 };
+
+/** Follows `answerIndexes`, one digit per question. Returns undefined for an invalid sequence. */
+export function findNode(answerIndexes: string): Question | Outcome | undefined {
+  let node: Question | Outcome | undefined = FIRST_QUESTION;
+  for (const digit of answerIndexes) {
+    node = node && 'answers' in node ? node.answers[Number(digit)]?.next : undefined;
+  }
+  return node;
+}

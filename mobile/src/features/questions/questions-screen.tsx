@@ -1,80 +1,64 @@
-import Undo2 from 'lucide-react-native/icons/undo-2';
-import { useState } from 'react';
+import { router, useLocalSearchParams } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 import { defineMessages } from '../../i18n/define-messages';
 import { useLanguage, useMessages } from '../../i18n/language-context';
+import { NotFoundScreen } from '../../navigation/not-found-screen';
 import { Screen } from '../../navigation/screen';
-import { Button } from '../../ui/button';
 import { ListCard } from '../../ui/card';
 import { ListRow } from '../../ui/list-row';
-import { StatusText } from '../../ui/status-text';
+import { Heading } from '../../ui/text';
 import { spacing } from '../../ui/theme';
 import { BasisLine } from '../item/basis-line';
 import { AnswerPanel } from '../streams/answer-panel';
 import { DisposalSteps } from '../streams/disposal-steps';
 import { StreamActions } from '../streams/stream-actions';
-import { FIRST_QUESTION, type Answer, type Outcome } from './question-tree';
+import { findNode, type Outcome, type Question } from './question-tree';
 
 const questionMessages = defineMessages({
-  en: {
-    title: 'A few questions',
-    outcome: 'It most likely goes here',
-    undo: 'Change the last answer',
-  },
-  it: {
-    title: 'Qualche domanda',
-    outcome: 'Molto probabilmente va qui',
-    undo: 'Cambia l’ultima risposta',
-  },
+  en: { title: 'A few questions', outcome: 'It most likely goes here' },
+  it: { title: 'Qualche domanda', outcome: 'Probabilmente va qui' },
 });
 
-function OutcomeDetail({ outcome: { streamId, principle } }: { outcome: Outcome }) {
+function OutcomePage({ outcome: { streamId, basis } }: { outcome: Outcome }) {
   return (
-    <>
+    <Screen title={useMessages(questionMessages).outcome}>
       <View style={styles.answer}>
         <AnswerPanel streamId={streamId} />
         <StreamActions streamId={streamId} hasHomePickup={streamId === 'bulky'} />
       </View>
       <DisposalSteps streamId={streamId} />
-      <BasisLine basis={{ principle }} />
-    </>
+      <BasisLine basis={basis} />
+    </Screen>
   );
 }
 
-export function QuestionsScreen() {
+function QuestionPage({ question, answerIndexes }: { question: Question; answerIndexes: string }) {
   const language = useLanguage();
-  const messages = useMessages(questionMessages);
-  const [givenAnswers, setGivenAnswers] = useState<Answer[]>([]);
-  const node = givenAnswers.at(-1)?.next ?? FIRST_QUESTION;
-  const isQuestion = 'answers' in node;
-
   return (
-    <Screen title={messages.title}>
-      <StatusText variant={isQuestion ? 'title' : 'heading'} colour="text">
-        {isQuestion ? node.text[language] : messages.outcome}
-      </StatusText>
-      {isQuestion ? (
-        <ListCard>
-          {node.answers.map((answer, index) => (
-            <ListRow
-              key={index}
-              title={answer.label[language]}
-              onPress={() => setGivenAnswers([...givenAnswers, answer])}
-            />
-          ))}
-        </ListCard>
-      ) : (
-        <OutcomeDetail outcome={node} />
-      )}
-      {givenAnswers.length > 0 && (
-        <Button
-          variant="secondary"
-          icon={Undo2}
-          label={messages.undo}
-          onPress={() => setGivenAnswers(givenAnswers.slice(0, -1))}
-        />
-      )}
+    <Screen title={useMessages(questionMessages).title}>
+      <Heading variant="title">{question.text[language]}</Heading>
+      <ListCard>
+        {question.answers.map(({ label }, index) => (
+          <ListRow
+            key={label.en}
+            title={label[language]}
+            onPress={() => router.push(`/questions?answers=${answerIndexes}${index}`)}
+          />
+        ))}
+      </ListCard>
     </Screen>
+  );
+}
+
+/** Each answer opens a new screen, so Back undoes one answer. */
+export function QuestionsScreen() {
+  const { answers = '' } = useLocalSearchParams<{ answers?: string }>();
+  const node = findNode(answers);
+  if (!node) return <NotFoundScreen />;
+  return 'answers' in node ? (
+    <QuestionPage question={node} answerIndexes={answers} />
+  ) : (
+    <OutcomePage outcome={node} />
   );
 }
 

@@ -38,6 +38,6 @@ export function DisposalSteps({ streamId, steps = [] }: { streamId: StreamId; st
 const styles = StyleSheet.create({
   list: { gap: spacing.md },
   step: { flexDirection: 'row', gap: spacing.sm },
-  number: { minWidth: spacing.lg },
+  number: { minWidth: spacing.lg, flexShrink: 0 },
   text: { flex: 1 },
 });

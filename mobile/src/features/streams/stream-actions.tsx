@@ -30,6 +30,8 @@ export function StreamActions({
       )}
       {centreQuery && (
         <Button
+          // Garden waste goes mainly to the Saturday collections, which the finder cannot list.
+          variant={streamId === 'garden' ? 'secondary' : 'primary'}
           icon={MapPin}
           label={messages.findNearestPoint}
           onPress={() => openPath(`/centres?stream=${centreQuery}`)}
