@@ -813,7 +813,7 @@ relativePronoun:
   it: [che, ke]
   en: [that, which]
 
-# Containers that measure rubble, garden waste, clothes or batteries: "3 sacchi di calcinacci".
+# Containers that measure rubble, garden waste, clothes, paper or batteries: "3 sacchi di calcinacci".
 bulkContainer:
-  it: [sacco, sacchetto, busta, secchio, scatolone]
+  it: [sacco, sacchetto, busta, secchio, scatolone, pila]
   en: [bag, sack, bucket]

@@ -1,7 +1,7 @@
 name:
   it: Chiedi ad AMA
   en: Ask AMA
-colourHex: '#2F2A26'
+colourHex: '#CDB8E8'
 destination:
   it: Numero verde 800 867 035
   en: Freephone 800 867 035

@@ -29,6 +29,6 @@ test('a version 1 calendar opens', async ({ page }) => {
 test('a version 1 origin and point cache open', async ({ page }) => {
   await page.route('**/points?*', (route) => route.abort());
   await page.goto('/centres?stream=medicines');
-  await expect(page.getByText(/Via Nazionale, Municipio/)).toBeVisible();
+  await expect(page.getByRole('searchbox')).toHaveValue('Via Nazionale, Municipio V');
   await expect(page.getByText('Farmacia Notturna')).toBeVisible();
 });

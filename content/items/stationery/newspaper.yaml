@@ -5,7 +5,7 @@ synonyms:
   it: [quotidiano, carta di giornale]
   en: [newsprint]
 keywords:
-  it: [Messaggero, Gazzetta, free press, pila di giornali, Corriere dello Sport, Corriere della Sera]
+  it: [Messaggero, Gazzetta, free press, Corriere dello Sport, Corriere della Sera]
   en: [tabloid, daily paper]
 frequency: 3
 cases:

@@ -19,7 +19,7 @@ export const itemMessages = defineMessages({
       national: 'National guidance, not Rome’s own',
       general: 'General advice, not Rome’s own',
     },
-    derived: (principle: string) => `Derived by a model, not confirmed by AMA: ${principle}`,
+    derived: (principle: string) => `Derived by a model, not confirmed by AMA. ${principle}`,
   },
   it: {
     title: 'Dove va',
@@ -39,6 +39,6 @@ export const itemMessages = defineMessages({
       national: 'Indicazione nazionale, non specifica di Roma',
       general: 'Consiglio generale, non specifico di Roma',
     },
-    derived: (principle) => `Dedotto da un modello, non confermato da AMA: ${principle}`,
+    derived: (principle) => `Dedotto da un modello, non confermato da AMA. ${principle}`,
   },
 });

@@ -10,13 +10,24 @@ import { spacing } from '../../ui/theme';
 import { PhoneText } from '../info/phone-text';
 import { streamMessages } from './stream-messages';
 
+interface DisposalStepsProps {
+  streamId: StreamId;
+  steps?: Phrase[];
+  hasHomePickup?: boolean;
+}
+
 /** An item's own `steps`, followed by the final step of its stream. */
-export function DisposalSteps({ streamId, steps = [] }: { streamId: StreamId; steps?: Phrase[] }) {
+export function DisposalSteps({ streamId, steps = [], hasHomePickup }: DisposalStepsProps) {
+  const messages = useMessages(streamMessages);
   const catalogue = useCatalogue();
   const language = useLanguage();
-  const allSteps = [...steps, useGuide().streams[streamId].finalStep];
+  const finalStep = useGuide().streams[streamId].finalStep[language];
+  const allSteps = [
+    ...steps.map((step) => getPhraseText(catalogue, step, language)),
+    hasHomePickup ? `${finalStep} ${messages.orHomePickup}` : finalStep,
+  ];
   return (
-    <Section title={useMessages(streamMessages).howTo}>
+    <Section title={messages.howTo}>
       <View role="list" style={styles.list}>
         {allSteps.map((step, index) => (
           <View key={index} role="listitem" style={styles.step}>
@@ -26,7 +37,7 @@ export function DisposalSteps({ streamId, steps = [] }: { streamId: StreamId; st
               </Text>
             )}
             <Text style={styles.text}>
-              <PhoneText text={getPhraseText(catalogue, step, language)} />
+              <PhoneText text={step} />
             </Text>
           </View>
         ))}
@@ -39,5 +50,5 @@ const styles = StyleSheet.create({
   list: { gap: spacing.md },
   step: { flexDirection: 'row', gap: spacing.sm },
   number: { minWidth: spacing.lg, flexShrink: 0 },
-  text: { flex: 1 },
+  text: { flex: 1, minWidth: 0 },
 });

@@ -17,6 +17,7 @@ import { useStreamAppearance } from './use-stream-appearance';
 
 /** At the default text size; larger text gives fewer tiles per row. */
 const BIN_TILE_WIDTH = 90;
+const DROP_OFF_TILE_WIDTH = 150;
 const DROP_OFF_STREAM_IDS = STREAM_IDS.filter((streamId) => !isKerbsideStream(streamId));
 
 function BinTile({ streamId }: { streamId: StreamId }) {
@@ -41,11 +42,12 @@ function BinTile({ streamId }: { streamId: StreamId }) {
 function DropOffTile({ streamId }: { streamId: StreamId }) {
   const { name, backgroundColor, color, Glyph } = useStreamAppearance(streamId);
   const { surface, border } = useColours();
+  const flexBasis = DROP_OFF_TILE_WIDTH * useWindowDimensions().fontScale;
   return (
     <Touchable
       role="link"
       onPress={() => router.push(`/stream/${streamId}`)}
-      style={[styles.dropOffTile, { backgroundColor: surface, borderColor: border }]}
+      style={[styles.dropOffTile, { flexBasis, backgroundColor: surface, borderColor: border }]}
     >
       <View style={[styles.dropOffIcon, { backgroundColor }]}>
         <Glyph aria-hidden color={color} size={20} />

@@ -10,6 +10,7 @@ export const streamMessages = defineMessages({
     allItems: (count: number) => `A to Z (${count})`,
     findNearestPoint: 'Find nearest point',
     homePickup: 'Home pickup',
+    orHomePickup: 'Or book a home pickup.',
   },
   it: {
     bins: 'Cosa va in ogni contenitore',
@@ -20,5 +21,6 @@ export const streamMessages = defineMessages({
     allItems: (count) => `Dalla A alla Z (${count})`,
     findNearestPoint: 'Trova il punto più vicino',
     homePickup: 'Ritiro a domicilio',
+    orHomePickup: 'Oppure prenota il ritiro a domicilio.',
   },
 });

@@ -7,7 +7,7 @@ import { findEmptyCase } from './select-case';
 import { isDangerousStream } from './word-streams';
 
 /** Waste that people measure by the sack. */
-const BULK_STREAMS = new Set<StreamId>(['rubble', 'garden', 'clothes', 'batteries']);
+const BULK_STREAMS = new Set<StreamId>(['rubble', 'garden', 'clothes', 'paper', 'batteries']);
 
 /** Returns the container that only measures the candidate: "sacchi" in "sacchi di calcinacci". */
 export function findUnitWord(
