@@ -2,7 +2,7 @@ const { transformIgnorePatterns } = require('jest-expo/jest-preset');
 
 /** Dependencies published only as ES modules, which Jest has to transform to CommonJS. */
 const NODE_ESM_PACKAGES = ['content-disposition', 'cookie', 'osm-pbf-parser-node', 'pbf'];
-const APP_ESM_PACKAGES = ['lucide-react-native', 'marked', '@shopify/flash-list'];
+const APP_ESM_PACKAGES = ['@lucide/icons', 'marked', '@shopify/flash-list'];
 
 const sharedConfig = { modulePathIgnorePatterns: ['<rootDir>/dist', '<rootDir>/.data'] };
 

@@ -130,3 +130,10 @@ test('a screen whose script fails to download loads on retry', async ({ page }) 
   await page.getByRole('button', { name: 'Try again' }).click();
   await expect(page.getByRole('link', { name: 'Colour codes' })).toBeVisible();
 });
+
+test('scrolling the results reveals all 50', async ({ page }) => {
+  await searchFor(page, 'c');
+  await getFirstResult(page).hover();
+  await page.mouse.wheel(0, 200);
+  await expect(page.getByRole('main').getByRole('link')).toHaveCount(50);
+});

@@ -1,4 +1,4 @@
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import TriangleAlert from '@lucide/icons/icons/triangle-exclamation-point';
 import { StyleSheet } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { commonMessages } from '../i18n/common-messages';

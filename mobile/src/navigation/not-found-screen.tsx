@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import SearchX from 'lucide-react-native/icons/search-x';
+import SearchX from '@lucide/icons/icons/search-x';
 import { APP_NAME, commonMessages } from '../i18n/common-messages';
 import { useMessages } from '../i18n/language-context';
 import { Button } from '../ui/button';

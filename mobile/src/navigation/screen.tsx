@@ -1,5 +1,5 @@
 import { router, Stack, useIsFocused } from 'expo-router';
-import Settings from 'lucide-react-native/icons/settings';
+import Settings from '@lucide/icons/icons/settings';
 import type { ReactNode } from 'react';
 import { Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { SafeAreaView, type Edge } from 'react-native-safe-area-context';

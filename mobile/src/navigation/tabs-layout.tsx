@@ -1,21 +1,22 @@
 import { BottomTabBar, Tabs } from 'expo-router/js-tabs';
-import CalendarDays from 'lucide-react-native/icons/calendar-days';
-import Info from 'lucide-react-native/icons/info';
-import MapPin from 'lucide-react-native/icons/map-pin';
-import Search from 'lucide-react-native/icons/search';
+import CalendarDays from '@lucide/icons/icons/calendar-days';
+import Info from '@lucide/icons/icons/info';
+import MapPin from '@lucide/icons/icons/map-pin';
+import Search from '@lucide/icons/icons/search';
 import { Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { commonMessages } from '../i18n/common-messages';
 import { useMessages } from '../i18n/language-context';
+import { Icon } from '../ui/icon';
 import { fonts, useColours, useIsWideLayout } from '../ui/theme';
 
 const TAB_BAR_HEIGHT = 58;
 
 const TABS = [
-  { routeName: '(search)', titleKey: 'searchTab', Glyph: Search },
-  { routeName: 'centres', titleKey: 'centresTab', Glyph: MapPin },
-  { routeName: 'calendar', titleKey: 'calendarTab', Glyph: CalendarDays },
-  { routeName: 'info', titleKey: 'infoTab', Glyph: Info },
+  { routeName: '(search)', titleKey: 'searchTab', icon: Search },
+  { routeName: 'centres', titleKey: 'centresTab', icon: MapPin },
+  { routeName: 'calendar', titleKey: 'calendarTab', icon: CalendarDays },
+  { routeName: 'info', titleKey: 'infoTab', icon: Info },
 ] as const;
 
 export function TabsLayout() {
@@ -42,15 +43,20 @@ export function TabsLayout() {
         tabBarStyle: isWide ? styles.sidebar : { height: TAB_BAR_HEIGHT + insets.bottom },
       }}
     >
-      {TABS.map(({ routeName, titleKey, Glyph }) => (
+      {TABS.map(({ routeName, titleKey, icon }) => (
         <Tabs.Screen
           key={routeName}
           name={routeName}
           options={{
             title: messages[titleKey],
             tabBarAccessibilityLabel: messages[titleKey],
-            tabBarIcon: ({ color, focused }) => (
-              <Glyph aria-hidden color={color} size={24} strokeWidth={focused ? 2.6 : 1.8} />
+            tabBarIcon: ({ focused }) => (
+              <Icon
+                glyph={icon}
+                colour={focused ? 'accent' : 'textMuted'}
+                size={24}
+                strokeWidth={focused ? 2.6 : 1.8}
+              />
             ),
           }}
         />

@@ -1,5 +1,5 @@
 import { useNavigation } from 'expo-router';
-import ArrowLeft from 'lucide-react-native/icons/arrow-left';
+import ArrowLeft from '@lucide/icons/icons/arrow-left';
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { commonMessages } from '../i18n/common-messages';

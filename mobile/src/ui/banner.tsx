@@ -1,6 +1,6 @@
-import type { LucideIcon } from 'lucide-react-native';
-import Info from 'lucide-react-native/icons/info';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import type { LucideIconData } from '@lucide/icons';
+import Info from '@lucide/icons/icons/info';
+import TriangleAlert from '@lucide/icons/icons/triangle-exclamation-point';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { IconLine } from './icon-line';
@@ -10,7 +10,7 @@ import { useAnnouncement } from './use-announcement';
 
 interface NoteProps {
   tone?: 'info' | 'warning';
-  icon?: LucideIcon;
+  icon?: LucideIconData;
   children?: ReactNode;
 }
 

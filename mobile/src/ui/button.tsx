@@ -1,4 +1,4 @@
-import type { LucideIcon } from 'lucide-react-native';
+import type { LucideIconData } from '@lucide/icons';
 import { StyleSheet } from 'react-native';
 import { Icon } from './icon';
 import { Text } from './text';
@@ -11,7 +11,7 @@ interface ButtonProps {
   /** A screen has at most one primary button. */
   variant?: 'primary' | 'secondary';
   role?: 'button' | 'link';
-  icon?: LucideIcon;
+  icon?: LucideIconData;
   disabled?: boolean;
 }
 
@@ -41,7 +41,7 @@ export function Button({
 interface IconButtonProps {
   /** Spoken by screen readers. */
   label: string;
-  icon: LucideIcon;
+  icon: LucideIconData;
   onPress: () => void;
   isFilled?: boolean;
 }

@@ -1,4 +1,4 @@
-import type { LucideIcon } from 'lucide-react-native';
+import type { LucideIconData } from '@lucide/icons';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from './icon';
 import { Text } from './text';
@@ -10,7 +10,7 @@ interface ChipProps {
   role: 'radio' | 'checkbox';
   isSelected: boolean;
   onPress: () => void;
-  icon?: LucideIcon;
+  icon?: LucideIconData;
   isStretched?: boolean;
 }
 
@@ -37,7 +37,7 @@ export function Chip({ label, isSelected, icon, isStretched, ...props }: ChipPro
 interface ChoiceGroupProps<Value> {
   /** Spoken by screen readers. */
   label: string;
-  options: { value: Value; label: string; icon?: LucideIcon }[];
+  options: { value: Value; label: string; icon?: LucideIconData }[];
   value: Value;
   onChange: (value: Value) => void;
 }

@@ -1,4 +1,4 @@
-import type { LucideIcon } from 'lucide-react-native';
+import type { LucideIconData } from '@lucide/icons';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from './icon';
@@ -6,7 +6,7 @@ import { Heading, Text } from './text';
 import { radii, spacing, useColours } from './theme';
 
 interface EmptyStateProps {
-  icon: LucideIcon;
+  icon: LucideIconData;
   title: string;
   description?: string;
   /** Buttons for what to do next. */

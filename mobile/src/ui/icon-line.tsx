@@ -1,11 +1,11 @@
-import type { LucideIcon } from 'lucide-react-native';
+import type { LucideIconData } from '@lucide/icons';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from './icon';
 import { spacing, type ColourName } from './theme';
 
 interface IconLineProps {
-  icon: LucideIcon;
+  icon: LucideIconData;
   colour?: ColourName;
   children: ReactNode;
 }

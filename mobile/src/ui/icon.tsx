@@ -1,33 +1,38 @@
-import type { LucideIcon } from 'lucide-react-native';
+import type { LucideIconData } from '@lucide/icons';
 import { memo } from 'react';
-import { StyleSheet } from 'react-native';
+import { toPathData } from './icon-path';
+import { IconSvg } from './icon-svg';
 import { useColours, type ColourName } from './theme';
 
 interface IconProps {
-  /** Import it from `lucide-react-native/icons/NAME`: the package root bundles every icon. */
-  glyph: LucideIcon;
+  /** Import it from `@lucide/icons/icons/NAME`. */
+  glyph: LucideIconData;
   colour?: ColourName;
+  /** Overrides `colour`, for an icon on a stream's colour. */
+  colourHex?: string;
   size?: number;
+  strokeWidth?: number;
   isFilled?: boolean;
 }
 
 /** A decorative icon, hidden from screen readers. */
 export const Icon = memo(function Icon({
-  glyph: Glyph,
+  glyph,
   colour = 'text',
+  colourHex,
   size = 22,
+  strokeWidth = 2,
   isFilled,
 }: IconProps) {
-  const color = useColours()[colour];
+  const colours = useColours();
+  const stroke = colourHex ?? colours[colour];
   return (
-    <Glyph
-      aria-hidden
-      color={color}
-      fill={isFilled ? color : 'none'}
+    <IconSvg
+      pathData={toPathData(glyph)}
       size={size}
-      style={styles.icon}
+      stroke={stroke}
+      strokeWidth={strokeWidth}
+      fill={isFilled ? stroke : 'none'}
     />
   );
 });
-
-const styles = StyleSheet.create({ icon: { flexShrink: 0 } });

@@ -1,6 +1,6 @@
-import type { LucideIcon } from 'lucide-react-native';
-import Search from 'lucide-react-native/icons/search';
-import X from 'lucide-react-native/icons/x';
+import type { LucideIconData } from '@lucide/icons';
+import Search from '@lucide/icons/icons/search';
+import X from '@lucide/icons/icons/x';
 import { useRef, useState } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { IconButton } from './button';
@@ -12,7 +12,7 @@ interface SearchFieldProps extends TextInputProps {
   clearLabel: string;
   value: string;
   onChangeText: (text: string) => void;
-  icon?: LucideIcon;
+  icon?: LucideIconData;
 }
 
 export function SearchField({ label, clearLabel, icon = Search, ...props }: SearchFieldProps) {

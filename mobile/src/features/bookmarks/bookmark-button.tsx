@@ -1,4 +1,4 @@
-import Bookmark from 'lucide-react-native/icons/bookmark';
+import Bookmark from '@lucide/icons/icons/bookmark';
 import { useMessages } from '../../i18n/language-context';
 import { useStoredState } from '../../storage/use-stored-state';
 import { IconButton } from '../../ui/button';

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import MapPin from 'lucide-react-native/icons/map-pin';
+import MapPin from '@lucide/icons/icons/map-pin';
 import { View } from 'react-native';
 import { commonMessages } from '../../i18n/common-messages';
 import { useMessages } from '../../i18n/language-context';

@@ -1,7 +1,7 @@
 import type { District } from '@dove-va/content/src/calendar/calendar-schema';
 import { formatDistrictLabel } from '@dove-va/contract/src/district';
 import { router } from 'expo-router';
-import Star from 'lucide-react-native/icons/star';
+import Star from '@lucide/icons/icons/star';
 import { StyleSheet, View } from 'react-native';
 import { useMessages } from '../../i18n/language-context';
 import { Button } from '../../ui/button';

@@ -1,6 +1,6 @@
 import { MAX_ADDRESS_LENGTH } from '@dove-va/contract/src/geocode';
 import { router, useLocalSearchParams } from 'expo-router';
-import StarOff from 'lucide-react-native/icons/star-off';
+import StarOff from '@lucide/icons/icons/star-off';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useGuide } from '../../content/use-content';

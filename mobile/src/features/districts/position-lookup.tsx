@@ -1,5 +1,5 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
-import LocateFixed from 'lucide-react-native/icons/locate-fixed';
+import LocateFixed from '@lucide/icons/icons/locate-fixed';
 import { commonMessages } from '../../i18n/common-messages';
 import { useMessages } from '../../i18n/language-context';
 import { isApproximatePosition } from '../../services/location-service-type';

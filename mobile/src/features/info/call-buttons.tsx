@@ -1,4 +1,4 @@
-import Phone from 'lucide-react-native/icons/phone';
+import Phone from '@lucide/icons/icons/phone';
 import { StyleSheet, View } from 'react-native';
 import { defineMessages } from '../../i18n/define-messages';
 import { useMessages } from '../../i18n/language-context';

@@ -1,9 +1,9 @@
 import { router } from 'expo-router';
-import type { LucideIcon } from 'lucide-react-native';
-import BookOpen from 'lucide-react-native/icons/book-open';
-import Palette from 'lucide-react-native/icons/palette';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import Truck from 'lucide-react-native/icons/truck';
+import type { LucideIconData } from '@lucide/icons';
+import BookOpen from '@lucide/icons/icons/book-open';
+import Palette from '@lucide/icons/icons/palette';
+import TriangleAlert from '@lucide/icons/icons/triangle-exclamation-point';
+import Truck from '@lucide/icons/icons/truck';
 import { useCatalogue, useGuide } from '../../content/use-content';
 import { commonMessages } from '../../i18n/common-messages';
 import { useLanguage, useMessages } from '../../i18n/language-context';
@@ -15,7 +15,7 @@ import { Section } from '../../ui/section';
 import { Text } from '../../ui/text';
 import { CallButtons } from './call-buttons';
 
-const ARTICLE_ICONS: Record<string, LucideIcon> = {
+const ARTICLE_ICONS: Record<string, LucideIconData> = {
   'colour-codes': Palette,
   'home-pickup': Truck,
   'hazardous-waste': TriangleAlert,

@@ -1,6 +1,6 @@
 import type { CatalogueCase } from '@dove-va/content/src/items/item-schema';
-import Circle from 'lucide-react-native/icons/circle';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Circle from '@lucide/icons/icons/circle';
+import CircleCheck from '@lucide/icons/icons/circle-check';
 import { StyleSheet, View } from 'react-native';
 import { useLanguage, useMessages } from '../../i18n/language-context';
 import { ListCard } from '../../ui/card';

@@ -1,6 +1,6 @@
 import type { CatalogueItem, ItemDetail } from '@dove-va/content/src/items/item-schema';
 import { useLocalSearchParams } from 'expo-router';
-import Share2 from 'lucide-react-native/icons/share-2';
+import Share2 from '@lucide/icons/icons/share-2';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { findItem } from '../../content/catalogue-lookup';

@@ -1,5 +1,5 @@
-import Maximize2 from 'lucide-react-native/icons/maximize-2';
-import Minimize2 from 'lucide-react-native/icons/minimize-2';
+import Maximize2 from '@lucide/icons/icons/maximize-2';
+import Minimize2 from '@lucide/icons/icons/minimize-2';
 import { useState } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useMessages } from '../../i18n/language-context';

@@ -1,5 +1,5 @@
-import Car from 'lucide-react-native/icons/car';
-import Footprints from 'lucide-react-native/icons/footprints';
+import Car from '@lucide/icons/icons/car';
+import Footprints from '@lucide/icons/icons/footprints';
 import type { TravelMode } from '@dove-va/contract/src/travel-mode';
 import { defineMessages } from '../../i18n/define-messages';
 import { useMessages } from '../../i18n/language-context';

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import SearchX from 'lucide-react-native/icons/search-x';
+import SearchX from '@lucide/icons/icons/search-x';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useMessages } from '../../i18n/language-context';

@@ -1,13 +1,5 @@
 import type { CatalogueItem } from '@dove-va/content/src/items/item-schema';
-import {
-  Fragment,
-  memo,
-  startTransition,
-  useDeferredValue,
-  useLayoutEffect,
-  useRef,
-  useState,
-} from 'react';
+import { Fragment, startTransition, useLayoutEffect, useRef, useState } from 'react';
 import {
   ScrollView,
   StyleSheet,
@@ -25,47 +17,25 @@ import type { SearchResult } from './engine/search-engine';
 import { NoMoreResults, NoResults } from './no-results';
 import { searchMessages } from './search-messages';
 
-/** About as many rows as a phone shows above its keyboard. */
-const TOP_ROW_COUNT = 3;
 const SCROLL_EVENT_INTERVAL_MS = 16;
-const NO_RESULTS: SearchResult[] = [];
 
 interface SearchResultsProps {
   results: SearchResult[];
   onOpen: (item: CatalogueItem) => void;
 }
 
-const ResultRows = memo(function ResultRows({
-  results,
-  onOpen,
-  startIndex,
-  endIndex,
-}: SearchResultsProps & { startIndex: number; endIndex: number }) {
-  const { didYouMean } = useMessages(searchMessages);
-  const firstApproximateResult = results.find(({ isApproximate }) => isApproximate);
-  return results.slice(startIndex, endIndex).map((result, index) => (
-    // The index as key reuses a row's views for the next keystroke's result.
-    <Fragment key={index}>
-      {result === firstApproximateResult && <Heading style={styles.heading}>{didYouMean}</Heading>}
-      <ItemRow item={result.item} caseIndex={result.caseIndex} onOpen={onOpen} />
-      <Divider />
-    </Fragment>
-  ));
-});
-
 /**
- * Renders the top rows with each keystroke, the rest of the window without blocking the next one,
- * and all rows on the first scroll. FlashList measures its rows again whenever the data changes,
- * which costs more than rendering them.
+ * Renders one window of rows for each keystroke, and the rest on the first scroll. FlashList
+ * measures its rows again whenever the data changes, which doubles the time to paint them.
  */
 export function SearchResults({ results, onOpen }: SearchResultsProps) {
-  const deferredResults = useDeferredValue(results, NO_RESULTS);
+  const { didYouMean } = useMessages(searchMessages);
   const windowRowCount = Math.floor(useWindowDimensions().height / MIN_ROW_HEIGHT);
   const scrollViewRef = useRef<ScrollView>(null);
   const isScrolledRef = useRef(false);
   const [scrolledResults, setScrolledResults] = useState<SearchResult[]>();
-  const rowCount = deferredResults === scrolledResults ? deferredResults.length : windowRowCount;
-  const isLastResultShown = deferredResults.length > 0 && deferredResults.length <= rowCount;
+  const shownResults = results === scrolledResults ? results : results.slice(0, windowRowCount);
+  const firstApproximateIndex = results.findIndex(({ isApproximate }) => isApproximate);
 
   useLayoutEffect(() => {
     if (isScrolledRef.current) scrollViewRef.current?.scrollTo({ y: 0, animated: false });
@@ -84,20 +54,18 @@ export function SearchResults({ results, onOpen }: SearchResultsProps) {
       scrollEventThrottle={SCROLL_EVENT_INTERVAL_MS}
       contentContainerStyle={[screenStyles.column, styles.list]}
     >
-      {results.length === 0 ? (
-        <NoResults />
-      ) : (
-        <>
-          <ResultRows results={results} startIndex={0} endIndex={TOP_ROW_COUNT} onOpen={onOpen} />
-          <ResultRows
-            results={deferredResults}
-            startIndex={TOP_ROW_COUNT}
-            endIndex={rowCount}
-            onOpen={onOpen}
-          />
-          {isLastResultShown && <NoMoreResults />}
-        </>
-      )}
+      {shownResults.map(({ item, caseIndex }, index) => (
+        // The index as key reuses a row's views for the next keystroke's result.
+        <Fragment key={index}>
+          {index === firstApproximateIndex && (
+            <Heading style={styles.heading}>{didYouMean}</Heading>
+          )}
+          <ItemRow item={item} caseIndex={caseIndex} onOpen={onOpen} />
+          <Divider />
+        </Fragment>
+      ))}
+      {results.length === 0 && <NoResults />}
+      {results.length > 0 && shownResults.length === results.length && <NoMoreResults />}
     </ScrollView>
   );
 }

@@ -1,4 +1,4 @@
-import Trash from 'lucide-react-native/icons/trash';
+import Trash from '@lucide/icons/icons/trash';
 import { useState } from 'react';
 import { commonMessages } from '../../i18n/common-messages';
 import { useMessages } from '../../i18n/language-context';

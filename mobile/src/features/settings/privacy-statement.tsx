@@ -1,4 +1,4 @@
-import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
+import ArrowUpRight from '@lucide/icons/icons/arrow-up-right';
 import { useMessages } from '../../i18n/language-context';
 import { Card } from '../../ui/card';
 import { IconLine } from '../../ui/icon-line';

@@ -1,5 +1,5 @@
 import { sourceSchema } from '@dove-va/content/src/sources/source-schema';
-import ExternalLink from 'lucide-react-native/icons/external-link';
+import ExternalLink from '@lucide/icons/icons/external-link';
 import { useGuide } from '../../content/use-content';
 import { useMessages } from '../../i18n/language-context';
 import { Screen } from '../../navigation/screen';

@@ -1,6 +1,6 @@
 import type { StreamId } from '@dove-va/content/src/streams/stream-id';
-import MapPin from 'lucide-react-native/icons/map-pin';
-import Truck from 'lucide-react-native/icons/truck';
+import MapPin from '@lucide/icons/icons/map-pin';
+import Truck from '@lucide/icons/icons/truck';
 import { useCatalogue, useGuide } from '../../content/use-content';
 import { useLanguage, useMessages } from '../../i18n/language-context';
 import { openPath } from '../../navigation/open-path';

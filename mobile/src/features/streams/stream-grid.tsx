@@ -8,6 +8,7 @@ import { router } from 'expo-router';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useMessages } from '../../i18n/language-context';
 import { Section } from '../../ui/section';
+import { Icon } from '../../ui/icon';
 import { Text } from '../../ui/text';
 import { radii, spacing, useColours } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
@@ -21,7 +22,7 @@ const DROP_OFF_TILE_WIDTH = 150;
 const DROP_OFF_STREAM_IDS = STREAM_IDS.filter((streamId) => !isKerbsideStream(streamId));
 
 function BinTile({ streamId }: { streamId: StreamId }) {
-  const { name, color, Glyph } = useStreamAppearance(streamId);
+  const { name, color, icon } = useStreamAppearance(streamId);
   const flexBasis = BIN_TILE_WIDTH * useWindowDimensions().fontScale;
   return (
     <Touchable
@@ -30,7 +31,7 @@ function BinTile({ streamId }: { streamId: StreamId }) {
       style={[styles.binTile, { flexBasis }]}
     >
       <BinShape streamId={streamId} lidHeight={8} padding={spacing.md}>
-        <Glyph aria-hidden color={color} size={26} />
+        <Icon glyph={icon} colourHex={color} size={26} />
         <Text variant="captionStrong" style={{ color }}>
           {name}
         </Text>
@@ -40,7 +41,7 @@ function BinTile({ streamId }: { streamId: StreamId }) {
 }
 
 function DropOffTile({ streamId }: { streamId: StreamId }) {
-  const { name, backgroundColor, color, Glyph } = useStreamAppearance(streamId);
+  const { name, backgroundColor, color, icon } = useStreamAppearance(streamId);
   const { surface, border } = useColours();
   const flexBasis = DROP_OFF_TILE_WIDTH * useWindowDimensions().fontScale;
   return (
@@ -50,7 +51,7 @@ function DropOffTile({ streamId }: { streamId: StreamId }) {
       style={[styles.dropOffTile, { flexBasis, backgroundColor: surface, borderColor: border }]}
     >
       <View style={[styles.dropOffIcon, { backgroundColor }]}>
-        <Glyph aria-hidden color={color} size={20} />
+        <Icon glyph={icon} colourHex={color} size={20} />
       </View>
       <Text variant="captionStrong" style={styles.dropOffName}>
         {name}

@@ -1,6 +1,6 @@
 import type { StreamId } from '@dove-va/content/src/streams/stream-id';
-import Check from 'lucide-react-native/icons/check';
-import X from 'lucide-react-native/icons/x';
+import Check from '@lucide/icons/icons/check';
+import X from '@lucide/icons/icons/x';
 import { StyleSheet, View } from 'react-native';
 import { useGuide } from '../../content/use-content';
 import { useLanguage, useMessages } from '../../i18n/language-context';

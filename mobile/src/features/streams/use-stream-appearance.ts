@@ -12,6 +12,6 @@ export function useStreamAppearance(streamId: StreamId) {
     destination: destination[language],
     backgroundColor: colourHex,
     color: getReadableTextColour(colourHex),
-    Glyph: STREAM_ICONS[streamId],
+    icon: STREAM_ICONS[streamId],
   };
 }

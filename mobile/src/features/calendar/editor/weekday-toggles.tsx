@@ -1,6 +1,6 @@
 import { WEEKDAYS } from '@dove-va/content/src/calendar/schedule-time';
 import type { StreamId } from '@dove-va/content/src/streams/stream-id';
-import Check from 'lucide-react-native/icons/check';
+import Check from '@lucide/icons/icons/check';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useLocale } from '../../../i18n/language-context';
 import { Text } from '../../../ui/text';

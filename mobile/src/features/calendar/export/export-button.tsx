@@ -1,5 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
-import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
+import CalendarPlus from '@lucide/icons/icons/calendar-plus';
 import { Platform } from 'react-native';
 import { defineMessages } from '../../../i18n/define-messages';
 import { useMessages } from '../../../i18n/language-context';

@@ -5,6 +5,7 @@ import { openPath } from '../../../navigation/open-path';
 import { useNow } from '../../../services/use-now';
 import { useStoredState } from '../../../storage/use-stored-state';
 import { Card, Divider } from '../../../ui/card';
+import { Icon } from '../../../ui/icon';
 import { Text } from '../../../ui/text';
 import { spacing } from '../../../ui/theme';
 import { Touchable } from '../../../ui/touchable';
@@ -17,11 +18,11 @@ import { useTextContext } from '../use-text-context';
 import { listNextOut } from './put-outs';
 
 function SmallBin({ streamId }: { streamId: StreamId }) {
-  const { color, Glyph } = useStreamAppearance(streamId);
+  const { color, icon } = useStreamAppearance(streamId);
   return (
     <View>
       <BinShape streamId={streamId} lidHeight={5} padding={spacing.sm}>
-        <Glyph aria-hidden color={color} size={22} />
+        <Icon glyph={icon} colourHex={color} size={22} />
       </BinShape>
     </View>
   );

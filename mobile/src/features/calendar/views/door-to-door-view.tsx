@@ -1,4 +1,4 @@
-import Pencil from 'lucide-react-native/icons/pencil';
+import Pencil from '@lucide/icons/icons/pencil';
 import { View } from 'react-native';
 import { useMessages } from '../../../i18n/language-context';
 import { useStoredState } from '../../../storage/use-stored-state';

@@ -1,4 +1,4 @@
-import ExternalLink from 'lucide-react-native/icons/external-link';
+import ExternalLink from '@lucide/icons/icons/external-link';
 import { useGuide } from '../../../content/use-content';
 import { useMessages } from '../../../i18n/language-context';
 import { useServices } from '../../../services/services-context';

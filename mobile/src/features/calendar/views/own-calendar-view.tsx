@@ -1,4 +1,4 @@
-import Pencil from 'lucide-react-native/icons/pencil';
+import Pencil from '@lucide/icons/icons/pencil';
 import { View } from 'react-native';
 import { useGuide } from '../../../content/use-content';
 import { useMessages } from '../../../i18n/language-context';

@@ -1,6 +1,6 @@
 import type { CollectionService, Schedule } from '@dove-va/content/src/calendar/calendar-schema';
-import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import ChevronUp from 'lucide-react-native/icons/chevron-up';
+import ChevronDown from '@lucide/icons/icons/chevron-down';
+import ChevronUp from '@lucide/icons/icons/chevron-up';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useGuide } from '../../../content/use-content';

@@ -1,6 +1,6 @@
 import { WEEKDAYS } from '@dove-va/content/src/calendar/schedule-time';
 import type { StreamId } from '@dove-va/content/src/streams/stream-id';
-import Truck from 'lucide-react-native/icons/truck';
+import Truck from '@lucide/icons/icons/truck';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useLocale } from '../../../i18n/language-context';
 import { useNow } from '../../../services/use-now';

@@ -1,5 +1,5 @@
 import { router, useLocalSearchParams } from 'expo-router';
-import MapPinOff from 'lucide-react-native/icons/map-pin-off';
+import MapPinOff from '@lucide/icons/icons/map-pin-off';
 import { useGuide } from '../../../content/use-content';
 import { useMessages } from '../../../i18n/language-context';
 import { Screen } from '../../../navigation/screen';

@@ -1,6 +1,6 @@
 import type { RouteResponse } from '@dove-va/contract/src/route';
 import type { TravelMode } from '@dove-va/contract/src/travel-mode';
-import Navigation from 'lucide-react-native/icons/navigation';
+import Navigation from '@lucide/icons/icons/navigation';
 import { useState, type ReactNode } from 'react';
 import { Platform } from 'react-native';
 import { useMessages } from '../../../i18n/language-context';

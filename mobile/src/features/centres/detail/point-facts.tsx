@@ -1,6 +1,6 @@
-import IdCard from 'lucide-react-native/icons/id-card';
-import ReceiptText from 'lucide-react-native/icons/receipt-text';
-import Truck from 'lucide-react-native/icons/truck';
+import IdCard from '@lucide/icons/icons/id-card';
+import ReceiptText from '@lucide/icons/icons/receipt-text';
+import Truck from '@lucide/icons/icons/truck';
 import { StyleSheet, View } from 'react-native';
 import { useMessages } from '../../../i18n/language-context';
 import { IconLine } from '../../../ui/icon-line';

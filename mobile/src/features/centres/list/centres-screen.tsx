@@ -1,5 +1,5 @@
-import List from 'lucide-react-native/icons/list';
-import MapIcon from 'lucide-react-native/icons/map';
+import List from '@lucide/icons/icons/list';
+import MapIcon from '@lucide/icons/icons/map';
 import { useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { commonMessages } from '../../../i18n/common-messages';

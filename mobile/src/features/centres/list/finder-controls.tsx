@@ -1,5 +1,5 @@
-import Check from 'lucide-react-native/icons/check';
-import Clock from 'lucide-react-native/icons/clock';
+import Check from '@lucide/icons/icons/check';
+import Clock from '@lucide/icons/icons/clock';
 import { StyleSheet, View } from 'react-native';
 import { useMessages } from '../../../i18n/language-context';
 import { Chip } from '../../../ui/chip';

@@ -1,5 +1,5 @@
-import Clock from 'lucide-react-native/icons/clock';
-import MapPinOff from 'lucide-react-native/icons/map-pin-off';
+import Clock from '@lucide/icons/icons/clock';
+import MapPinOff from '@lucide/icons/icons/map-pin-off';
 import { useMessages } from '../../../i18n/language-context';
 import { Button } from '../../../ui/button';
 import { EmptyState } from '../../../ui/empty-state';

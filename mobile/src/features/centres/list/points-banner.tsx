@@ -1,4 +1,4 @@
-import WifiOff from 'lucide-react-native/icons/wifi-off';
+import WifiOff from '@lucide/icons/icons/wifi-off';
 import { commonMessages } from '../../../i18n/common-messages';
 import { useLocale, useMessages } from '../../../i18n/language-context';
 import { formatIsoDate } from '../../../time/rome-time';

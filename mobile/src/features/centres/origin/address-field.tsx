@@ -1,6 +1,6 @@
 import { MAX_ADDRESS_LENGTH, type GeocodeResult } from '@dove-va/contract/src/geocode';
-import LocateFixed from 'lucide-react-native/icons/locate-fixed';
-import MapPin from 'lucide-react-native/icons/map-pin';
+import LocateFixed from '@lucide/icons/icons/locate-fixed';
+import MapPin from '@lucide/icons/icons/map-pin';
 import { useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { commonMessages } from '../../../i18n/common-messages';

@@ -1,4 +1,4 @@
-import LocateFixed from 'lucide-react-native/icons/locate-fixed';
+import LocateFixed from '@lucide/icons/icons/locate-fixed';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useMessages } from '../../../i18n/language-context';
