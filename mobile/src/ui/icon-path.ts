@@ -17,6 +17,11 @@ function createRoundedRectanglePath(
   );
 }
 
+function createEllipsePath(cx: number, cy: number, rx: number, ry = rx): string {
+  const arc = `A${rx} ${ry} 0 0 1`;
+  return `M${cx - rx} ${cy}${arc} ${cx + rx} ${cy}${arc} ${cx - rx} ${cy}Z`;
+}
+
 function toSubpath([tag, attributes]: LucideIconNode): string {
   const readNumber = (name: string) => Number(attributes[name] ?? 0);
   switch (tag) {
@@ -33,16 +38,19 @@ function toSubpath([tag, attributes]: LucideIconNode): string {
         readNumber('height'),
         readNumber('rx'),
       );
-    case 'circle': {
-      const radius = readNumber('r');
-      return createRoundedRectanglePath(
-        readNumber('cx') - radius,
-        readNumber('cy') - radius,
-        2 * radius,
-        2 * radius,
-        radius,
+    case 'polyline':
+      return `M${attributes.points}`;
+    case 'polygon':
+      return `M${attributes.points}Z`;
+    case 'circle':
+      return createEllipsePath(readNumber('cx'), readNumber('cy'), readNumber('r'));
+    case 'ellipse':
+      return createEllipsePath(
+        readNumber('cx'),
+        readNumber('cy'),
+        readNumber('rx'),
+        readNumber('ry'),
       );
-    }
     default:
       throw new Error(`Unsupported icon element <${tag}>`);
   }

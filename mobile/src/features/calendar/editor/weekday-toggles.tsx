@@ -3,6 +3,7 @@ import type { StreamId } from '@dove-va/content/src/streams/stream-id';
 import Check from '@lucide/icons/icons/check';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useLocale } from '../../../i18n/language-context';
+import { Icon } from '../../../ui/icon';
 import { Text } from '../../../ui/text';
 import { radii, useColours } from '../../../ui/theme';
 import { Touchable } from '../../../ui/touchable';
@@ -44,7 +45,7 @@ export function WeekdayToggles({ streamId, weekdays, onChange }: WeekdayTogglesP
             <Text variant="captionStrong" style={isChecked && { color }}>
               {formatWeekday(weekday, locale, 'short')}
             </Text>
-            {isChecked && <Check aria-hidden color={color} size={16} strokeWidth={3} />}
+            {isChecked && <Icon glyph={Check} colourHex={color} size={16} strokeWidth={3} />}
           </Touchable>
         );
       })}

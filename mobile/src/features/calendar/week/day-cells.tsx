@@ -5,6 +5,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useLocale } from '../../../i18n/language-context';
 import { useNow } from '../../../services/use-now';
 import { toRomeTime } from '../../../time/rome-time';
+import { Icon } from '../../../ui/icon';
 import { Text } from '../../../ui/text';
 import { radii, spacing, useColours } from '../../../ui/theme';
 import { useStreamAppearance } from '../../streams/use-stream-appearance';
@@ -60,7 +61,7 @@ export function DayCells({ streamId, weekdays, isEmptying }: DayCellsProps) {
         weekdays.includes(weekday) ? (
           <View key={weekday} style={[styles.cell, { backgroundColor }]}>
             {isEmptying ? (
-              <Truck aria-hidden color={color} size={18} />
+              <Icon glyph={Truck} colourHex={color} size={18} />
             ) : (
               <Text variant="captionStrong" style={{ color }}>
                 {formatCellLabel(weekday)}
