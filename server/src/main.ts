@@ -6,6 +6,7 @@ import { openDatabase } from './database/open-database';
 import { exitWithError } from './error-message';
 import { createLogger } from './logger';
 import { openSnapshotStore } from './map-data/snapshot-store';
+import { saveBundledCentres } from './points/centres-repository';
 import { openRouter } from './routing/router';
 import { ROUTING_WORKER_FLAG, runRoutingWorker } from './routing/routing-worker';
 import { parseSettings } from './settings';
@@ -17,6 +18,7 @@ async function runServer(): Promise<void> {
   const settings = parseSettings(process.env);
   const logger = createLogger(settings.logLevel);
   const database = await openDatabase(settings.databaseUrl);
+  await saveBundledCentres(database);
   const tileSource = await openTileSource(settings.basemap);
   const workDirectory = await createWorkDirectory(settings.dataDirectory);
   const snapshotStore = await openSnapshotStore({

@@ -1,4 +1,11 @@
-import { CamelCasePlugin, Kysely, PostgresDialect, type Generated } from 'kysely';
+import type { Centre } from '@dove-va/content/src/centres/centre-schema';
+import {
+  CamelCasePlugin,
+  Kysely,
+  PostgresDialect,
+  type Generated,
+  type JSONColumnType,
+} from 'kysely';
 import { Pool } from 'pg';
 import type { HouseNumber, Place, StreetSegment } from '../geocode/gazetteer';
 import type { DistrictBoundary, OsmPoint, RoadGraphTile } from '../map-data/map-data';
@@ -10,6 +17,7 @@ const QUERY_TIMEOUT_MS = 120_000;
 export interface Tables {
   /** Holds one row after the first import. */
   mapImport: { id: string; importedAt: Generated<Date> };
+  amaCentres: { contentFormat: number; contentVersion: number; centres: JSONColumnType<Centre[]> };
   points: OsmPoint;
   streetSegments: StreetSegment;
   houseNumbers: HouseNumber;

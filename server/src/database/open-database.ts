@@ -2,8 +2,12 @@ import { Migrator } from 'kysely';
 import { checkConnection } from './check-connection';
 import { createDatabaseClient, type Database } from './database';
 import { createMapTables } from './migrations/001-create-map-tables';
+import { createAmaCentres } from './migrations/002-create-ama-centres';
 
-const MIGRATIONS = { '001-create-map-tables': createMapTables };
+const MIGRATIONS = {
+  '001-create-map-tables': createMapTables,
+  '002-create-ama-centres': createAmaCentres,
+};
 
 /** Migrator holds an advisory lock, so concurrent callers apply each migration once. */
 async function migrateDatabase(database: Database): Promise<void> {

@@ -1,6 +1,7 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import type { Logger } from 'pino';
 import type { Database } from '../database/database';
+import { loadCentres } from '../points/centres-repository';
 import { findCurrentImport, loadMapData } from './map-data-repository';
 import { createSnapshot, type OpenRouter, type Snapshot } from './snapshot';
 
@@ -15,8 +16,8 @@ interface SnapshotStoreOptions {
 }
 
 /**
- * Loads the current import and then follows new ones. While PostgreSQL is unreachable, the last
- * snapshot keeps serving.
+ * Loads the current import and AMA's centres, and then follows new ones. While PostgreSQL is
+ * unreachable, the last snapshot keeps serving.
  */
 export async function openSnapshotStore({ database, logger, openRouter }: SnapshotStoreOptions) {
   const abortController = new AbortController();
@@ -24,12 +25,14 @@ export async function openSnapshotStore({ database, logger, openRouter }: Snapsh
 
   async function loadSnapshot(): Promise<Snapshot> {
     const { mapImport, mapData } = await loadMapData(database);
-    return createSnapshot(mapImport, mapData, openRouter);
+    return createSnapshot(mapImport, mapData, await loadCentres(database), openRouter);
   }
 
   async function refreshSnapshot(): Promise<void> {
     const currentImport = await findCurrentImport(database);
-    if (currentImport?.id === snapshot.mapImport?.id) return;
+    const { contentVersion } = await loadCentres(database);
+    const hasSameImport = currentImport?.id === snapshot.mapImport?.id;
+    if (hasSameImport && contentVersion === snapshot.contentVersion) return;
     const previousSnapshot = snapshot;
     snapshot = await loadSnapshot();
     logger.info({ importId: snapshot.mapImport?.id }, 'Serving new map data');
