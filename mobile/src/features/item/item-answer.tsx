@@ -59,7 +59,11 @@ export function ItemAnswer({ item, detail, caseIndex }: ItemAnswerProps) {
           </Note>
         )}
       </View>
-      <DisposalSteps streamId={itemCase.streamId} steps={caseDetail.steps} />
+      <DisposalSteps
+        streamId={itemCase.streamId}
+        steps={caseDetail.steps}
+        hasHomePickup={caseDetail.homePickup}
+      />
       {detail.parts.length > 0 && (
         <Section title={messages.parts}>
           <ListCard>

@@ -53,6 +53,13 @@ test('shares the link of the selected case', async () => {
   );
 });
 
+test('the last step offers home pickup for an item that qualifies', async () => {
+  await renderApp({ url: '/item/sofa' });
+  expect(screen.getByLabelText('How to dispose of it')).toHaveTextContent(
+    /Or book a home pickup\.$/,
+  );
+});
+
 test('the home pickup link opens the article, whose phone number starts a call', async () => {
   const { services } = await renderApp({ url: '/item/sofa' });
   fireEvent.press(screen.getByText('Home pickup'));
