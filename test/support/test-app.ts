@@ -1,3 +1,4 @@
+import { bundledGuide } from '@dove-va/content/src/bundled-guide';
 import { createHttpServer } from '@dove-va/server/src/http/http-server';
 import { createLogger } from '@dove-va/server/src/logger';
 import type { MapData, OsmPoint } from '@dove-va/server/src/map-data/map-data';
@@ -26,7 +27,8 @@ export async function createTestApp(settings = {}) {
 /** Creates a snapshot of `mapData`; without it, the snapshot from before the first import. */
 export function createTestSnapshot(mapData?: Partial<Omit<MapData, 'roadGraphTiles'>>) {
   const mapImport = mapData ? { id: 'test', importedAt: new Date(0) } : null;
-  return createSnapshot(mapImport, { ...EMPTY_MAP_DATA, ...mapData }, (roadGraph) =>
+  const amaCentres = { contentVersion: 1, centres: bundledGuide.centres };
+  return createSnapshot(mapImport, { ...EMPTY_MAP_DATA, ...mapData }, amaCentres, (roadGraph) =>
     openRouter(roadGraph, { workDirectory: '', entryFile: SERVER_ENTRY_FILE }),
   );
 }
