@@ -97,5 +97,5 @@ const styles = StyleSheet.create({
     borderWidth: 1,
   },
   dropOffIcon: { padding: 6, borderRadius: radii.badge },
-  dropOffName: { flexShrink: 1 },
+  dropOffName: { flexShrink: 1, minWidth: 0 },
 });
