@@ -1,7 +1,7 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import type { Logger } from 'pino';
 import type { Database } from '../database/database';
-import { loadCentres } from '../points/centres-repository';
+import { loadCentres, loadCentresVersion } from '../points/centres-repository';
 import { findCurrentImport, loadMapData } from './map-data-repository';
 import { createSnapshot, type OpenRouter, type Snapshot } from './snapshot';
 
@@ -30,7 +30,7 @@ export async function openSnapshotStore({ database, logger, openRouter }: Snapsh
 
   async function refreshSnapshot(): Promise<void> {
     const currentImport = await findCurrentImport(database);
-    const { contentVersion } = await loadCentres(database);
+    const contentVersion = await loadCentresVersion(database);
     const hasSameImport = currentImport?.id === snapshot.mapImport?.id;
     if (hasSameImport && contentVersion === snapshot.contentVersion) return;
     const previousSnapshot = snapshot;

@@ -23,10 +23,19 @@ export async function saveBundledCentres(database: Database): Promise<void> {
     .execute();
 }
 
+function selectCurrentFormat(database: Database) {
+  return database.selectFrom('amaCentres').where('contentFormat', '=', CONTENT_FORMAT);
+}
+
+export async function loadCentresVersion(database: Database): Promise<number> {
+  const row = await selectCurrentFormat(database)
+    .select('contentVersion')
+    .executeTakeFirstOrThrow();
+  return row.contentVersion;
+}
+
 export function loadCentres(database: Database) {
-  return database
-    .selectFrom('amaCentres')
+  return selectCurrentFormat(database)
     .select(['contentVersion', 'centres'])
-    .where('contentFormat', '=', CONTENT_FORMAT)
     .executeTakeFirstOrThrow();
 }
