@@ -1,11 +1,9 @@
-import path from 'node:path';
 import { test as baseTest } from '@playwright/test';
 import { TERMINI } from '../support/test-city';
+import { DIST_DIRECTORY } from '../support/test-process';
 import { startTestServer } from '../support/test-server';
 
 export { expect } from '@playwright/test';
-
-export const DIST_DIRECTORY = path.resolve(process.env.DIST_DIR ?? 'dist');
 
 /** Options for `test.use`: a browser that grants its position, at Termini. */
 export const GRANTED_LOCATION = {

@@ -1,14 +1,8 @@
 import { appendFile, cp, rm } from 'node:fs/promises';
 import path from 'node:path';
 import { writeServiceWorker } from '../../scripts/build/write-service-worker';
-import {
-  DIST_DIRECTORY,
-  expect,
-  getFirstResult,
-  searchFor,
-  test,
-  waitForInstallation,
-} from './fixtures';
+import { DIST_DIRECTORY } from '../support/test-process';
+import { expect, getFirstResult, searchFor, test, waitForInstallation } from './fixtures';
 
 test.use({ serviceWorkers: 'allow' });
 

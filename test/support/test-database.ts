@@ -40,5 +40,3 @@ export async function createTestDatabase() {
     },
   };
 }
-
-export type TestDatabase = Awaited<ReturnType<typeof createTestDatabase>>;

@@ -3,6 +3,7 @@ import path from 'node:path';
 import { waitUntil } from './wait-until';
 
 export const REPOSITORY_ROOT = path.resolve(__dirname, '../..');
+export const DIST_DIRECTORY = path.resolve(REPOSITORY_ROOT, process.env.DIST_DIR ?? 'dist');
 export const SERVER_ENTRY_FILE = path.join(REPOSITORY_ROOT, 'server/src/main.ts');
 export const IMPORT_ENTRY_FILE = path.join(REPOSITORY_ROOT, 'server/src/import-command.ts');
 

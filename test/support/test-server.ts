@@ -39,5 +39,3 @@ export async function startTestServer(options: TestServerOptions = {}) {
     throw error;
   }
 }
-
-export type TestServer = Awaited<ReturnType<typeof startTestServer>>;
